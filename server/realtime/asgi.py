@@ -1,0 +1,3 @@
+import socketio
+
+socket_application = socketio.ASGIApp(socketio.AsyncServer(async_mode="asgi"))
