@@ -1,0 +1,6 @@
+module.exports = {
+  name: "Altiro",
+  slug: "altiro",
+  scheme: "altiro",
+  platforms: ["ios", "android"],
+};

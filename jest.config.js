@@ -1,0 +1,19 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const ESM_PACKAGES = ["supercluster", "kdbush", "geolib"];
+
+module.exports = {
+  // The first test of a run waits for Babel to transform React Native.
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/*.test.js"],
+    setupFiles: ["./src/testing/nativeMocks.js"],
+    setupFilesAfterEnv: ["./src/testing/lifecycle.js"],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
+    ),
+  })),
+};

@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE } from "~/theme";
+
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+export default function IconButton({
+  icon,
+  label,
+  color,
+  size = 24,
+  style,
+  children,
+  ...props
+}) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon name={icon} size={size} color={color} />
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

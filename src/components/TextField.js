@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import { TextInput } from "react-native-paper";
+
+import { radii, spacing, useTheme } from "~/theme";
+
+import Text from "./Text";
+
+/** A labelled input. `errorText` replaces `helperText` below it. */
+export default function TextField({ label, errorText, helperText, ...props }) {
+  const { colors } = useTheme();
+  const message = errorText || helperText;
+
+  return (
+    <View style={styles.field}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        error={Boolean(errorText)}
+        outlineColor={colors.control}
+        outlineStyle={styles.outline}
+        style={{ backgroundColor: colors.surface }}
+        maxFontSizeMultiplier={2}
+        {...props}
+      />
+      {message ? (
+        <Text
+          variant="caption"
+          color={errorText ? "error" : "secondaryText"}
+          aria-live="polite"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.tiny },
+  outline: { borderRadius: radii.small },
+  message: { paddingHorizontal: spacing.tiny },
+});

@@ -1,0 +1,3 @@
+export default function BlockedUsers() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PharmacyTile() {
+  return null;
+}

@@ -1,0 +1,29 @@
+import DailySummaryTile from "./DailySummaryTile";
+import Disclaimer from "./Disclaimer";
+import EarthquakeTile from "./EarthquakeTile";
+import IndicatorsTile from "./IndicatorsTile";
+import MoviesTile from "./MoviesTile";
+import NewsTile from "./NewsTile";
+import PharmacyTile from "./PharmacyTile";
+import PinnedEarthquake from "./PinnedEarthquake";
+import SubwayTile from "./SubwayTile";
+import WeatherAlerts from "./WeatherAlerts";
+import WeatherTile from "./WeatherTile";
+
+export default function Tiles({ home }) {
+  return (
+    <>
+      <PinnedEarthquake response={home.earthquakes} />
+      <WeatherAlerts response={home.weather} />
+      <WeatherTile response={home.weather} />
+      <EarthquakeTile response={home.earthquakes} />
+      {home.subway && <SubwayTile response={home.subway} />}
+      <IndicatorsTile response={home.indicators} />
+      <DailySummaryTile response={home.dailySummary} />
+      <PharmacyTile />
+      <NewsTile response={home.news} />
+      <MoviesTile response={home.movies} />
+      <Disclaimer />
+    </>
+  );
+}

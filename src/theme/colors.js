@@ -1,0 +1,48 @@
+/** Each tone is a text colour with the fill that it is legible on. */
+export const lightPalette = {
+  primary: "#1864ab",
+  onPrimary: "#ffffff",
+  primaryContainer: "#e7f5ff",
+  header: "#1864ab",
+  headerEnd: "#1a73c7",
+  onHeader: "#ffffff",
+  background: "#f0f4f8",
+  surface: "#ffffff",
+  outline: "#dee5ee",
+  control: "#7b8ca5",
+  text: "#1b3358",
+  secondaryText: "#4f6689",
+  backdrop: "rgba(13, 20, 29, 0.55)",
+  tones: {
+    neutral: { text: "#4f6689", fill: "#f0f4f8" },
+    info: { text: "#1864ab", fill: "#e7f5ff" },
+    normal: { text: "#237032", fill: "#ebfbee" },
+    warning: { text: "#8a5a00", fill: "#fff9db" },
+    high: { text: "#b8400c", fill: "#fff4e6" },
+    critical: { text: "#c92a2a", fill: "#fff5f5" },
+  },
+};
+
+export const darkPalette = {
+  primary: "#74c0fc",
+  onPrimary: "#0b2540",
+  primaryContainer: "#17344f",
+  header: "#12304f",
+  headerEnd: "#174572",
+  onHeader: "#ffffff",
+  background: "#0d141d",
+  surface: "#17212f",
+  outline: "#283648",
+  control: "#6b7d96",
+  text: "#e9eff7",
+  secondaryText: "#9fb0c7",
+  backdrop: "rgba(0, 0, 0, 0.65)",
+  tones: {
+    neutral: { text: "#9fb0c7", fill: "#0d141d" },
+    info: { text: "#74c0fc", fill: "#17344f" },
+    normal: { text: "#8ce99a", fill: "#16301f" },
+    warning: { text: "#ffd43b", fill: "#352c10" },
+    high: { text: "#ffa94d", fill: "#3a2612" },
+    critical: { text: "#ff8787", fill: "#3a1d22" },
+  },
+};
