@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts.views import AccountView, LogoutView, SendCodeView, UploadView, VerifyCodeView
+
+urlpatterns = [
+    path("auth/code", SendCodeView.as_view()),
+    path("auth/verify", VerifyCodeView.as_view()),
+    path("auth/logout", LogoutView.as_view()),
+    path("me", AccountView.as_view()),
+    path("media", UploadView.as_view()),
+]

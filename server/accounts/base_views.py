@@ -1,0 +1,64 @@
+from collections.abc import Sequence
+from typing import Any, cast
+
+from rest_framework.permissions import (
+    SAFE_METHODS,
+    AllowAny,
+    BasePermission,
+    IsAuthenticated,
+    IsAuthenticatedOrReadOnly,
+)
+from rest_framework.request import Request
+from rest_framework.views import APIView
+
+from accounts.authentication import SessionTokenAuthentication
+from accounts.models import User
+
+
+def get_member(request: Request) -> User:
+    """Return the caller of a view that refuses guests."""
+    return cast(User, request.user)
+
+
+def get_optional_member(request: Request) -> User | None:
+    return request.user if isinstance(request.user, User) else None
+
+
+class HasCompleteProfileOrReadOnly(BasePermission):
+    code = "profile_incomplete"
+    message = "Set displayName and hasAcceptedRules with PATCH /me first."
+
+    def has_permission(self, request: Request, view: APIView) -> bool:
+        return request.method in SAFE_METHODS or get_member(request).has_complete_profile
+
+
+class IsModerator(BasePermission):
+    def has_permission(self, request: Request, view: APIView) -> bool:
+        return get_member(request).is_moderator
+
+
+class OptionalMemberView(APIView):
+    """Admits guests. A token that is present must be valid."""
+
+    authentication_classes = (SessionTokenAuthentication,)
+    permission_classes: Sequence[Any] = (AllowAny,)
+
+
+class SignedInView(OptionalMemberView):
+    """Also admits a user who has not yet chosen a name and accepted the rules."""
+
+    permission_classes = (IsAuthenticated,)
+
+
+class MemberView(OptionalMemberView):
+    permission_classes = (IsAuthenticated, HasCompleteProfileOrReadOnly)
+
+
+class MemberWriteView(OptionalMemberView):
+    """Anyone reads; only members write."""
+
+    permission_classes = (IsAuthenticatedOrReadOnly, HasCompleteProfileOrReadOnly)
+
+
+class ModeratorView(OptionalMemberView):
+    permission_classes = (IsAuthenticated, IsModerator)
