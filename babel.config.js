@@ -1,12 +1,9 @@
-const path = require("node:path");
-
 module.exports = function configureBabel(api) {
   api.cache(true);
   return {
     presets: ["babel-preset-expo"],
-    plugins: [
-      ["module-resolver", { alias: { "~": path.join(__dirname, "src") } }],
-    ],
+    // The alias is relative: Metro's cache is shared between checkouts, so it must hold no absolute path.
+    plugins: [["module-resolver", { cwd: __dirname, alias: { "~": "./src" } }]],
     env: { production: { plugins: ["react-native-paper/babel"] } },
   };
 };
