@@ -14,14 +14,14 @@ def format_number(value: float | Decimal, *, decimal_count: int = 0) -> str:
     """Return `1.254,5` or `1,254.5`."""
     pattern = f"#,##0.{'0' * decimal_count}".rstrip(".")
     # Adding zero turns a negative zero into zero.
-    rounded_value = round(value, decimal_count) + 0
-    return numbers.format_decimal(rounded_value, pattern, LOCALES[translation.get_language()])
+    rounded_value = round(float(value), decimal_count) + 0
+    return numbers.format_decimal(rounded_value, pattern, LOCALES[_get_language()])
 
 
 def format_pesos(value: float | Decimal, *, decimal_count: int = 0) -> str:
     """Return `$1.254` or `CLP 1,254`."""
     amount = format_number(value, decimal_count=decimal_count)
-    return f"${amount}" if translation.get_language() == "es" else f"CLP {amount}"
+    return f"${amount}" if _get_language() == "es" else f"CLP {amount}"
 
 
 def format_time(instant: datetime, time_zone: tzinfo) -> str:
@@ -30,5 +30,9 @@ def format_time(instant: datetime, time_zone: tzinfo) -> str:
 
 def format_date(day: date) -> str:
     """Return `14 de julio` or `July 14`."""
-    language = translation.get_language()
+    language = _get_language()
     return dates.format_date(day, DATE_PATTERNS[language], LOCALES[language])
+
+
+def _get_language() -> str:
+    return translation.get_language() or "en"

@@ -8,12 +8,17 @@ export default {
     utm: "Monthly unit for taxes and fines",
   },
   change: { up: "Up {{percent}}", down: "Down {{percent}}", none: "No change" },
-  previous: "Was {{value}} · {{date}}",
+  previous: "{{date}}: {{value}}",
   chart: "History of {{name}}: from {{first}} to {{last}}",
   converter: {
     title: "Converter",
     amount: "Amount",
-    readAs: "{{amount}} {{unit}} equals",
+    readAs: {
+      uf: "{{amount}} UF in other units",
+      utm: "{{amount}} UTM in other units",
+      dolar: "USD {{amount}} in other units",
+      clp: "CLP {{amount}} in other units",
+    },
     problems: {
       format: "Enter one number, such as 3.5 or 1,200.",
       tooLarge: "The largest amount is {{maximum}}.",

@@ -12,12 +12,17 @@ export default {
     down: "Baja {{percent}}",
     none: "Sin cambio",
   },
-  previous: "Antes {{value}} · {{date}}",
+  previous: "{{date}}: {{value}}",
   chart: "Historial de {{name}}: de {{first}} a {{last}}",
   converter: {
     title: "Conversor",
     amount: "Monto",
-    readAs: "{{amount}} {{unit}} equivalen a",
+    readAs: {
+      uf: "{{amount}} UF en otras unidades",
+      utm: "{{amount}} UTM en otras unidades",
+      dolar: "US${{amount}} en otras unidades",
+      clp: "${{amount}} en otras unidades",
+    },
     problems: {
       format: "Escribe solo un número, como 3,5 o 1.200.",
       tooLarge: "El monto máximo es {{maximum}}.",

@@ -1,0 +1,59 @@
+import * as Location from "expo-location";
+
+import { readPosition } from "./readPosition";
+
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+}));
+
+beforeEach(() => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+});
+
+afterEach(() => jest.useRealTimers());
+
+test("returns the device's position", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: -33.4, longitude: -70.6 },
+  });
+
+  expect(await readPosition({ shouldPrompt: false })).toEqual({
+    position: { lat: -33.4, lng: -70.6 },
+  });
+});
+
+test.each([
+  [true, "denied"],
+  [false, "blocked"],
+])("a refusal with canAskAgain=%s is %s", async (canAskAgain, failure) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    granted: false,
+    canAskAgain,
+  });
+
+  expect(await readPosition({ shouldPrompt: false })).toEqual({ failure });
+});
+
+test("reports that location services are off", async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  expect(await readPosition({ shouldPrompt: false })).toEqual({
+    failure: "servicesOff",
+  });
+});
+
+test("gives up on a fix that never arrives", async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const outcome = readPosition({ shouldPrompt: false });
+
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect(await outcome).toEqual({ failure: "unavailable" });
+});
