@@ -4,6 +4,8 @@ import { create } from "zustand";
 import { getDeviceId } from "~/storage/deviceId";
 
 import { getApiUrl } from "./client";
+import { refreshCommunity } from "./community";
+import { queryClient } from "./queryClient";
 
 const MAX_BACKOFF_MS = 30_000;
 
@@ -13,6 +15,7 @@ export const useSocketStore = create(() => ({ socket: null }));
 /** Connects as a member with `token`, or as a guest. Returns the function that disconnects. */
 export function connectSocket(token) {
   let retryTimer;
+  let hasMissedEvents = false;
   const socket = io(getApiUrl(), {
     transports: ["websocket"],
     forceNew: true,
@@ -24,15 +27,21 @@ export function connectSocket(token) {
       ),
   });
 
-  // The library retries after a network failure, but not after the server refuses or drops it.
-  function scheduleRetry() {
+  function handleInterruption() {
+    hasMissedEvents = true;
     clearTimeout(retryTimer);
+    // The library retries after a network failure, but not after the server refuses or drops it.
     if (!socket.active) {
       retryTimer = setTimeout(() => socket.connect(), MAX_BACKOFF_MS);
+      // If the session was revoked, this request's 401 ends it.
+      queryClient.invalidateQueries({ queryKey: ["/me"] });
     }
   }
-  socket.on("connect_error", scheduleRetry);
-  socket.on("disconnect", scheduleRetry);
+
+  socket.on("connect_error", handleInterruption);
+  socket.on("disconnect", handleInterruption);
+  // The server does not replay events.
+  socket.on("connect", () => hasMissedEvents && refreshCommunity());
   useSocketStore.setState({ socket });
 
   return function disconnectSocket() {

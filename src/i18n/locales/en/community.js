@@ -164,7 +164,6 @@ export default {
   },
   errors: {
     photo_unreadable: "We couldn't read that photo. Try another one.",
-    photo_unavailable: "The photos need to be uploaded again. Please retry.",
     post_limit:
       "You've reached the limit of 10 posts an hour. You can post again at {{resetTime}}.",
     reply_limit:

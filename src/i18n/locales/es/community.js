@@ -164,7 +164,6 @@ export default {
   },
   errors: {
     photo_unreadable: "No pudimos leer esa foto. Prueba con otra.",
-    photo_unavailable: "Hay que volver a subir las fotos. Inténtalo de nuevo.",
     post_limit:
       "Llegaste al límite de 10 publicaciones por hora. Podrás publicar de nuevo a las {{resetTime}}.",
     reply_limit:
