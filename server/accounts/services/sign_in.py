@@ -34,7 +34,7 @@ ATTEMPTS_PER_CLIENT_PER_HOUR = 1000
 def send_sign_in_code(*, email: str, client_address: str, language: str) -> None:
     """Email a new code. It never reads the users table, so it cannot reveal an account."""
     # Committed on its own: its lock must not make a carrier's phones wait for each other's mail.
-    _consume_limit("sign_in_client_limit", client_address, CODES_PER_CLIENT_PER_HOUR, HOUR)
+    _consume_limit("code_client_limit", client_address, CODES_PER_CLIENT_PER_HOUR, HOUR)
 
     code = f"{secrets.randbelow(1_000_000):06}"
     # A failed delivery rolls back, so the previous code stays valid and the retry is not counted.
