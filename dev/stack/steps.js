@@ -47,7 +47,7 @@ async function startServer({ runTask, startService }, config) {
   startPython(
     "api",
     `-m uvicorn config.asgi:application --host ${isTest ? "127.0.0.1" : "0.0.0.0"}
-     --port ${ports.api} --lifespan off --no-access-log --log-level warning
+     --port ${ports.api} --lifespan off --no-proxy-headers --no-access-log --log-level warning
      --ws-per-message-deflate false --timeout-graceful-shutdown 1 ${isTest ? "" : "--reload"}`,
   );
   startPython(

@@ -13,7 +13,6 @@ urlpatterns = [
     path("", include("movies.urls")),
     path("", include("news.urls")),
     path("", include("community.urls")),
-    path("", include("photos.urls")),
     path("", include("accounts.urls")),
     path("", include("notifications.urls")),
     path("", include("moderation.urls")),

@@ -1,14 +1,24 @@
 """Gives every error the shape `{code, detail, fields?}`."""
 
+import logging
 from typing import Any
 
+from django.db import OperationalError
 from django.http import HttpRequest, JsonResponse
 from rest_framework.exceptions import ValidationError
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
+from core.errors import DatabaseUnavailableError
+
+logger = logging.getLogger(__name__)
+
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    if isinstance(exception, OperationalError):
+        logger.error("Database operation failed", exc_info=exception)
+        exception = DatabaseUnavailableError("The database is unavailable; retry shortly.")
+
     response = exception_handler(exception, context)
     if response is None:
         return None

@@ -18,3 +18,8 @@ class RateLimitError(DomainError):
         # DRF sends `wait` as the Retry-After header.
         self.wait = max(1, ceil(retry_after.total_seconds()))
         super().__init__(f"Limit of {limit} reached; retry in {self.wait} s.", code)
+
+
+class DatabaseUnavailableError(DomainError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "server_error"

@@ -1,5 +1,7 @@
 """Reads validated values from a request."""
 
+from contextlib import suppress
+from ipaddress import IPv6Address, IPv6Network
 from typing import Any
 from uuid import UUID
 
@@ -32,8 +34,15 @@ def get_device_id(request: Request) -> UUID:
 
 
 def get_client_address(request: Request) -> str:
-    """Return the caller's IP address as seen by the outermost trusted proxy."""
-    return str(BaseThrottle().get_ident(request))
+    """Return the caller's address as seen by the outermost trusted proxy.
+
+    An IPv6 subscriber controls a whole /64 network, so that network is the address.
+    """
+    address = str(BaseThrottle().get_ident(request))
+    with suppress(ValueError):
+        ipv6_address = IPv6Address(address)
+        return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))
+    return address
 
 
 def get_request_language(request: Request) -> str:

@@ -1,13 +1,11 @@
-from django.db import OperationalError, connection
 from drf_spectacular.utils import extend_schema
-from redis import RedisError
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.errors import DomainError
-from core.redis import get_redis_client
+from core.readiness import list_failed_dependencies
 from core.serializers import ErrorSerializer, HealthSerializer
 
 
@@ -31,9 +29,6 @@ class LivenessView(PublicView):
 class ReadinessView(PublicView):
     @extend_schema(responses={200: HealthSerializer, 503: ErrorSerializer})
     def get(self, request: Request) -> Response:
-        try:
-            connection.ensure_connection()
-            get_redis_client().ping()
-        except (OperationalError, RedisError) as error:
-            raise NotReadyError("PostgreSQL or Redis is unreachable.") from error
+        if failed_names := list_failed_dependencies():
+            raise NotReadyError(f"Not ready: {', '.join(failed_names)}.")
         return Response({"status": "ok"})

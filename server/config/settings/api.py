@@ -1,4 +1,4 @@
-from config.settings.environment import env
+from config.settings.security import TRUSTED_PROXY_COUNT
 
 REST_FRAMEWORK = {
     # A view opts in to authentication, so an expired session cannot block public data.
@@ -9,8 +9,7 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
-    # The number of trusted reverse proxies. With 0, X-Forwarded-For is ignored.
-    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }

@@ -1,8 +1,5 @@
 from config.settings.environment import env
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
-
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -27,7 +24,15 @@ INSTALLED_APPS = [
     "assistant",
     "home",
 ]
-MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Sync-only and last, so the whole chain runs in one thread instead of switching at each step.
+    "core.logs.log_requests",
+]
+APPEND_SLASH = False
 ROOT_URLCONF = "config.urls"
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
@@ -45,18 +50,3 @@ LANGUAGE_CODE = "en"
 DEFAULT_USER_LANGUAGE = "es"
 LANGUAGES = [("es", "Español"), ("en", "English")]
 TIME_ZONE = "America/Santiago"
-
-LOGGING = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "formatters": {
-        "json": {
-            "()": "pythonjsonlogger.json.JsonFormatter",
-            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
-        },
-    },
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
-    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
-    # Django logs each 4xx response with its path, which can hold a device id.
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
-}

@@ -41,3 +41,5 @@ TRANSPORTE_INFORMA_ZONES = env.list(
         "zona-surponiente",
     ],
 )
+# The pause before the request for each cinema's showtimes.
+CINEMARK_REQUEST_DELAY_SECONDS = 1

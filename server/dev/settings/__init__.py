@@ -17,6 +17,7 @@ if STACK_NAME:
 USES_SAMPLE_DATA = STACK_NAME != "live"
 if USES_SAMPLE_DATA:
     PROVIDER_URLS = {key: f"{UPSTREAM_URL}/{key}" for key in PROVIDER_URLS}
+    CINEMARK_REQUEST_DELAY_SECONDS = 0
 
 # Uploaded photos, the email outbox and recorded pushes.
 DEV_DATA_DIRECTORY = BASE_DIR / ".data" / (STACK_NAME or "default")

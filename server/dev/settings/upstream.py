@@ -4,4 +4,4 @@ from dev.settings import *
 
 ROOT_URLCONF = "dev.upstream.urls"
 MIDDLEWARE = ["dev.upstream.faults.inject_faults"]
-LOGGING["loggers"]["django.server"] = {"handlers": [], "level": "CRITICAL"}  # type: ignore[index]
+LOGGING["loggers"]["django.server"] = {"handlers": [], "level": "CRITICAL"}

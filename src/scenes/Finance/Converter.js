@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Card from "~/components/Card";
 import CardHeader from "~/components/CardHeader";
 import Chip from "~/components/Chip";
+import ChipRow from "~/components/ChipRow";
 import Text from "~/components/Text";
 import TextField from "~/components/TextField";
 import useNumberFormat from "~/hooks/useNumberFormat";
@@ -64,7 +65,7 @@ export default function Converter({ indicators }) {
         maxLength={24}
         selectTextOnFocus
       />
-      <View role="radiogroup" style={styles.units}>
+      <ChipRow>
         {units.map(({ code }) => (
           <Chip
             key={code}
@@ -74,7 +75,7 @@ export default function Converter({ indicators }) {
             onPress={() => setUnitCode(code)}
           />
         ))}
-      </View>
+      </ChipRow>
       {amount !== null && !problem && (
         <View aria-live="polite" style={styles.results}>
           <Text variant="caption" color="secondaryText">
@@ -103,12 +104,6 @@ export default function Converter({ indicators }) {
 }
 
 const styles = StyleSheet.create({
-  units: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: 6,
-    marginVertical: -spacing.tiny,
-  },
   results: { gap: spacing.small },
   result: {
     flexDirection: "row",

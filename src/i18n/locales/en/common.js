@@ -21,7 +21,7 @@ export default {
   offline: "Offline",
   updatedAt: "Updated {{time}}",
   sourceUnavailable: "Source unavailable",
-  lastValue: "This is the last data we received, {{age}}.",
+  lastValue: "Last data received: {{age}}",
   noData: "We have not received data from this source yet. We keep trying.",
   loadFailed: "We could not load this",
   disclaimer:
@@ -42,6 +42,7 @@ export default {
     timeout: "The connection is too slow. Try again.",
     server_error: "Our server had a problem. Try again in a moment.",
     invalid: "Something you entered is not valid. Check it and try again.",
+    body_too_large: "What you are trying to send is too large.",
     not_found: "This is no longer available.",
     no_app: "We found no app on your phone to open this.",
     unknown: "Something went wrong. Try again.",

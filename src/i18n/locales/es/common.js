@@ -21,7 +21,7 @@ export default {
   offline: "Sin conexión",
   updatedAt: "Actualizado {{time}}",
   sourceUnavailable: "Fuente no disponible",
-  lastValue: "Este es el último dato que recibimos, {{age}}.",
+  lastValue: "Último dato recibido: {{age}}",
   noData: "Todavía no recibimos datos de esta fuente. Seguimos intentando.",
   loadFailed: "No pudimos cargar esto",
   disclaimer:
@@ -43,6 +43,7 @@ export default {
     server_error:
       "Tuvimos un problema en el servidor. Inténtalo en un momento.",
     invalid: "Hay un dato que no es válido. Revísalo e inténtalo de nuevo.",
+    body_too_large: "Lo que intentas enviar es demasiado grande.",
     not_found: "Esto ya no está disponible.",
     no_app: "No encontramos una app en tu teléfono para abrir esto.",
     unknown: "Algo salió mal. Inténtalo de nuevo.",

@@ -1,0 +1,31 @@
+from datetime import date
+
+import pytest
+from django.utils import translation
+
+from core.formatting import format_date, format_number, format_pesos
+from core.text import format_title_case
+
+
+@pytest.mark.parametrize(("language", "expected"), [("es", "$1.254,50"), ("en", "CLP 1,254.50")])
+def test_pesos_follow_the_language(language, expected):
+    with translation.override(language):
+        assert format_pesos(1254.5, decimal_count=2) == expected
+
+
+@pytest.mark.parametrize(("language", "expected"), [("es", "4 de julio"), ("en", "July 4")])
+def test_date_follows_the_language(language, expected):
+    with translation.override(language):
+        assert format_date(date(2026, 7, 4)) == expected
+
+
+def test_small_negative_number_has_no_sign():
+    assert format_number(-0.3) == "0"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [(" AV. PEDRO  DE VALDIVIA", "Av. Pedro de Valdivia"), ("SIGLO XXI", "Siglo XXI")],
+)
+def test_upper_case_name_gets_title_case(text, expected):
+    assert format_title_case(text) == expected
