@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from earthquakes.views import EarthquakeDetailView, EarthquakeListView
+
+urlpatterns = [
+    path("earthquakes", EarthquakeListView.as_view()),
+    path("earthquakes/<slug:id>", EarthquakeDetailView.as_view()),
+]

@@ -1,0 +1,22 @@
+import re
+
+from django.utils.translation import get_language, gettext
+
+# CSN writes `36 km al O de Ollagüe`, and USGS `57 km WSW of Ollagüe, Chile`.
+PLACE_PATTERN = re.compile(
+    r"(?P<distance>\d+) km (?:al )?(?P<direction>[NSEOW]{1,3}) (?:de|of) (?P<locality>.+)"
+)
+WEST_INITIALS = {"es": "O", "en": "W"}
+
+
+def format_place(place: str) -> str:
+    """Return an agency's `place` in the active language, or unchanged if it has another form."""
+    match = PLACE_PATTERN.fullmatch(place)
+    if not match:
+        return place or gettext("Unnamed location")
+
+    return gettext("%(distance)s km %(direction)s of %(locality)s") % {
+        "distance": match["distance"],
+        "direction": re.sub("[OW]", WEST_INITIALS[get_language()], match["direction"]),
+        "locality": match["locality"].removesuffix(", Chile"),
+    }

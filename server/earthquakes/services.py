@@ -1,0 +1,63 @@
+import logging
+from dataclasses import asdict
+from datetime import timedelta
+
+from django.db.models import Q
+from django.forms import model_to_dict
+from django.utils import timezone
+
+from earthquakes.matching import OTHER_AGENCY_TOLERANCE, find_duplicate, is_preferred
+from earthquakes.models import Earthquake
+from earthquakes.parser import Solution
+
+logger = logging.getLogger(__name__)
+
+MAX_CLOCK_SKEW = timedelta(minutes=10)
+
+
+def store_solutions(solutions: list[Solution]) -> None:
+    """Insert new events, revise known ones and merge duplicates. Unchanged rows are not written."""
+    solutions = _drop_future_solutions(solutions)
+    if not solutions:
+        return
+
+    earthquakes = _load_candidates(solutions)
+    stored_values = {earthquake.id: model_to_dict(earthquake) for earthquake in earthquakes}
+    # Strongest first: a foreshock must not claim the other agency's row of the main shock.
+    for solution in sorted(solutions, key=lambda solution: solution.magnitude, reverse=True):
+        _apply_solution(solution, earthquakes)
+
+    for earthquake in earthquakes:
+        if model_to_dict(earthquake) != stored_values.get(earthquake.id):
+            earthquake.save(force_insert=earthquake.id not in stored_values)
+
+
+def _drop_future_solutions(solutions: list[Solution]) -> list[Solution]:
+    latest_time = timezone.now() + MAX_CLOCK_SKEW
+    past_solutions = [solution for solution in solutions if solution.time <= latest_time]
+    if future_count := len(solutions) - len(past_solutions):
+        logger.warning("Skipped %d solutions dated in the future", future_count)
+    return past_solutions
+
+
+def _load_candidates(solutions: list[Solution]) -> list[Earthquake]:
+    """Return the stored events that one of `solutions` can describe."""
+    earliest_time = min(solution.time for solution in solutions) - OTHER_AGENCY_TOLERANCE.time
+    ids = [solution_id for solution in solutions for solution_id in solution.ids]
+    return list(Earthquake.objects.filter(Q(time__gte=earliest_time) | Q(aliases__overlap=ids)))
+
+
+def _apply_solution(solution: Solution, earthquakes: list[Earthquake]) -> None:
+    """Update the event of `solution` in `earthquakes`, or append a new one."""
+    ids = set(solution.ids)
+    earthquake = next((item for item in earthquakes if not ids.isdisjoint(item.aliases)), None)
+    earthquake = earthquake or find_duplicate(solution, earthquakes)
+    if earthquake is None:
+        earthquake = Earthquake(id=solution.ids[0], aliases=[])
+        earthquakes.append(earthquake)
+
+    earthquake.aliases = sorted(ids.union(earthquake.aliases))
+    if is_preferred(solution, earthquake):
+        for name, value in asdict(solution).items():
+            if name != "ids":
+                setattr(earthquake, name, value)
