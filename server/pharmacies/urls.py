@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from pharmacies.views import PharmaciesView
+
+urlpatterns = [path("pharmacies", PharmaciesView.as_view())]
