@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from notifications.views import DeviceView, InboxView
+
+urlpatterns = [
+    path("devices/<uuid:id>", DeviceView.as_view()),
+    path("devices/<uuid:id>/notifications", InboxView.as_view()),
+]
