@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weather.views import WeatherView
+
+urlpatterns = [path("weather", WeatherView.as_view())]
