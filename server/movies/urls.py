@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from movies.views import CinemaCitiesView, MoviesView
+
+urlpatterns = [
+    path("movies", MoviesView.as_view()),
+    path("movies/cities", CinemaCitiesView.as_view()),
+]

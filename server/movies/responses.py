@@ -1,0 +1,72 @@
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+
+from communes.catalog import Commune
+from movies.selectors import (
+    find_oldest_fetch_time,
+    get_cinemas,
+    get_cities,
+    get_listings,
+    get_top_movies,
+)
+from movies.serializers import CinemaCitySerializer, MovieListingSerializer, MoviesTileSerializer
+from movies.source import MOVIES_SOURCE, REFRESH_INTERVAL
+from sources.partitions import get_partition_state
+from sources.responses import SourceResponse, build_source_response
+from sources.serializers import SourceStateSerializer, build_response_schema
+from sources.tiles import HomeTile
+
+TILE_MOVIE_COUNT = 6
+# A cinema that missed one refresh is unavailable.
+MAX_LISTING_AGE = REFRESH_INTERVAL + timedelta(minutes=15)
+
+MOVIES_SCHEMA = build_response_schema(
+    "MoviesResponse", MovieListingSerializer(many=True, allow_null=True)
+)
+CITIES_SCHEMA = build_response_schema(
+    "CinemaCitiesResponse", CinemaCitySerializer(many=True, allow_null=True)
+)
+
+
+def build_movies_response(commune: Commune) -> SourceResponse:
+    return _build_city_response(
+        commune, lambda: MovieListingSerializer(get_listings(commune), many=True).data
+    )
+
+
+def build_cities_response(commune: Commune) -> SourceResponse:
+    return build_source_response(
+        MOVIES_SOURCE, lambda: CinemaCitySerializer(get_cities(commune), many=True).data
+    )
+
+
+def build_tile_response(commune: Commune) -> SourceResponse:
+    cities = get_cities(commune)
+    if not cities:
+        return build_source_response(MOVIES_SOURCE, lambda: None)
+    city = cities[0]
+    tile = {"city": city, "movies": get_top_movies(city.commune, limit=TILE_MOVIE_COUNT)}
+    return _build_city_response(city.commune, lambda: MoviesTileSerializer(tile).data)
+
+
+def _build_city_response(commune: Commune, serialize_data: Callable[[], Any]) -> SourceResponse:
+    """Like `build_source_response`, with the state of the cinemas in the city of `commune`."""
+    cinemas = get_cinemas(commune)
+    if not cinemas:
+        return build_source_response(MOVIES_SOURCE, serialize_data)
+    state = get_partition_state(
+        MOVIES_SOURCE, fetched_at=find_oldest_fetch_time(cinemas), max_age=MAX_LISTING_AGE
+    )
+    return {
+        "data": serialize_data() if state.fetched_at else None,
+        "source": SourceStateSerializer(state).data,
+    }
+
+
+HOME_TILE = HomeTile(
+    name="movies",
+    schema=build_response_schema("MoviesTileResponse", MoviesTileSerializer(allow_null=True)),
+    tags=(MOVIES_SOURCE.name,),
+    build_response=lambda commune, language: build_tile_response(commune),
+)
