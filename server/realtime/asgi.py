@@ -1,3 +1,17 @@
-import socketio
+from typing import Any
 
-socket_application = socketio.ASGIApp(socketio.AsyncServer(async_mode="asgi"))
+from socketio import ASGIApp
+
+from realtime.listener import EventListener
+from realtime.server import server
+
+listener = EventListener(server)
+socketio_application = ASGIApp(server)
+
+
+async def socket_application(scope: Any, receive: Any, send: Any) -> None:
+    # Clients retry a refused WebSocket with backoff, but not a refused Socket.IO handshake.
+    if scope["path"].rstrip("/") == "/socket.io" and await listener.ensure_subscription():
+        await socketio_application(scope, receive, send)
+    else:
+        await send({"type": "websocket.close"})
