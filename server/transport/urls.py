@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from transport.views import FuelPricesView, RestrictionsView, SubwayView, TrafficAlertsView
+
+urlpatterns = [
+    path("fuel-prices", FuelPricesView.as_view()),
+    path("subway", SubwayView.as_view()),
+    path("restrictions", RestrictionsView.as_view()),
+    path("traffic-alerts", TrafficAlertsView.as_view()),
+]

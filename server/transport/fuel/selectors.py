@@ -1,0 +1,107 @@
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+
+from django.db.models import Q
+
+from communes.catalog import Commune
+from core.geo import Position, compute_distance_km
+from transport.fuel.models import NATIONAL_AREA_CODE, FuelMedian, FuelStation, FuelType
+
+CHEAPEST_OFFER_COUNT = 3
+# The search takes the commune's stations and the first radius that yields enough offers.
+SEARCH_RADII_KM = (3, 15, 50)
+KM_PER_LATITUDE_DEGREE = 111
+
+
+class EstimateScope(StrEnum):
+    COMMUNE = "commune"
+    REGION = "region"
+
+
+@dataclass(frozen=True)
+class StationOffer:
+    station: FuelStation
+    price: int
+    is_self_service: bool
+    reported_at: datetime
+
+
+@dataclass(frozen=True)
+class FuelEstimate:
+    fuel_type: str
+    # The area that `price` is the median of. Both are None when the region has no price.
+    scope: EstimateScope | None
+    price: int | None
+    national_price: int
+    cheapest_offers: list[StationOffer]
+
+
+def get_fuel_estimates(commune: Commune) -> list[FuelEstimate]:
+    area_codes = {EstimateScope.COMMUNE: commune.code, EstimateScope.REGION: commune.region_code}
+    medians = {
+        (row.area_code, row.fuel_type): row.price
+        for row in FuelMedian.objects.filter(
+            area_code__in=[*area_codes.values(), NATIONAL_AREA_CODE]
+        )
+    }
+    distances_km = _measure_nearby_stations(commune)
+
+    estimates = []
+    for fuel_type in FuelType.values:
+        if (NATIONAL_AREA_CODE, fuel_type) not in medians:
+            continue
+        scope = next(
+            (key for key, code in area_codes.items() if (code, fuel_type) in medians), None
+        )
+        estimates.append(
+            FuelEstimate(
+                fuel_type=fuel_type,
+                scope=scope,
+                price=medians[area_codes[scope], fuel_type] if scope else None,
+                national_price=medians[NATIONAL_AREA_CODE, fuel_type],
+                cheapest_offers=_find_cheapest_offers(distances_km, commune, fuel_type),
+            )
+        )
+    return estimates
+
+
+def _measure_nearby_stations(commune: Commune) -> dict[FuelStation, float]:
+    """Return the distance in km from the commune's town point, infinite without coordinates."""
+    lat = commune.position.lat
+    lat_margin = SEARCH_RADII_KM[-1] / KM_PER_LATITUDE_DEGREE
+    stations = FuelStation.objects.filter(
+        Q(commune_code=commune.code) | Q(lat__range=(lat - lat_margin, lat + lat_margin))
+    ).order_by("id")
+    return {
+        station: float("inf")
+        if station.lat is None or station.lng is None
+        else compute_distance_km(commune.position, Position(station.lat, station.lng))
+        for station in stations
+    }
+
+
+def _find_cheapest_offers(
+    distances_km: dict[FuelStation, float], commune: Commune, fuel_type: str
+) -> list[StationOffer]:
+    for radius_km in SEARCH_RADII_KM:
+        stations = [
+            station
+            for station, distance_km in distances_km.items()
+            if fuel_type in station.offers
+            and (station.commune_code == commune.code or distance_km <= radius_km)
+        ]
+        if len(stations) >= CHEAPEST_OFFER_COUNT:
+            break
+    stations.sort(key=lambda station: (station.offers[fuel_type]["price"], distances_km[station]))
+    return [_build_offer(station, fuel_type) for station in stations[:CHEAPEST_OFFER_COUNT]]
+
+
+def _build_offer(station: FuelStation, fuel_type: str) -> StationOffer:
+    offer = station.offers[fuel_type]
+    return StationOffer(
+        station=station,
+        price=offer["price"],
+        is_self_service=offer["is_self_service"],
+        reported_at=datetime.fromisoformat(offer["reported_at"]),
+    )
