@@ -12,7 +12,7 @@ from transport.restrictions.models import EpisodeLevel
 from transport.text import parse_text
 
 DATE_PATTERN = re.compile(
-    rf"\b(\d{{1,2}})o? de ({'|'.join(MONTH_PREFIXES)})\w*(?: del? (\d{{4}}))?"
+    rf"\b(\d{{1,2}})[o°]? de ({'|'.join(MONTH_PREFIXES)})\w*(?: del? (\d{{4}}))?"
 )
 # An episode is declared shortly before its date. A post about any other date is a report.
 MAX_NOTICE_DAYS = 3

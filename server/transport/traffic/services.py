@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from sources.models import ProviderStatus
 from transport.dates import build_santiago_time
+from transport.traffic.alerts import announce_new_alerts
 from transport.traffic.models import TrafficAlert
 from transport.traffic.reports import TrafficReport
 
@@ -15,7 +16,7 @@ REVISABLE_FIELDS = ["category", "place", "text", "url", "lat", "lng", "is_listed
 
 
 def store_reports(provider_key: str, reports: list[TrafficReport]) -> None:
-    """Replace the listed alerts of one provider."""
+    """Replace the listed alerts of one provider, and notify the new ones."""
     now = timezone.now()
     previous_poll_at = (
         ProviderStatus.objects.filter(key=provider_key, last_success_at__gte=now - MAX_POLL_GAP)
@@ -26,6 +27,7 @@ def store_reports(provider_key: str, reports: list[TrafficReport]) -> None:
     alerts_by_id = {alert.id: alert for alert in alerts}
 
     stored_alerts = TrafficAlert.objects.filter(provider_key=provider_key)
+    known_ids = set(stored_alerts.values_list("id", flat=True))
     stored_alerts.update(is_listed=False)
     TrafficAlert.objects.bulk_create(
         alerts_by_id.values(),
@@ -34,6 +36,7 @@ def store_reports(provider_key: str, reports: list[TrafficReport]) -> None:
         update_fields=REVISABLE_FIELDS,
     )
     stored_alerts.filter(last_listed_at__lt=now - UNLISTED_RETENTION).delete()
+    announce_new_alerts([alert for alert in alerts_by_id.values() if alert.id not in known_ids])
 
 
 def _build_alert(
