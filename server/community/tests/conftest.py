@@ -2,7 +2,7 @@ import pytest
 
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
-from realtime.tests.fixtures import published_events  # noqa: F401
+from realtime.tests.fixtures import published_events, unreachable_redis  # noqa: F401
 
 
 @pytest.fixture

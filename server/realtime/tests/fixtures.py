@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 
 from core.redis import get_redis_client
@@ -22,3 +24,16 @@ def published_events():
             return events
 
         yield read_events
+
+
+@pytest.fixture
+def unreachable_redis(settings):
+    """Point REDIS_URL at a local port that this test holds without listening on it."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        original_url = settings.REDIS_URL
+        settings.REDIS_URL = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}/0"
+        get_redis_client.cache_clear()
+        yield
+        settings.REDIS_URL = original_url
+        get_redis_client.cache_clear()
