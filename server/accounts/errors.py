@@ -20,6 +20,10 @@ class AccountSuspendedError(DomainError):
     default_code = "account_suspended"
 
 
+class EmailRefusedError(DomainError):
+    default_code = "email_refused"
+
+
 class EmailUnavailableError(DomainError):
     status_code = status.HTTP_503_SERVICE_UNAVAILABLE
     default_code = "email_unavailable"

@@ -25,7 +25,7 @@ class UserQuerySet(models.QuerySet["User"]):
 class User(AbstractBaseUser):
     # Members sign in with a one-time code.
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
     # Lower case. Deletion sets it to null, which frees the address for a new account.

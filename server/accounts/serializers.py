@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from django.conf import settings
@@ -8,6 +9,8 @@ from accounts.models import MAX_NAME_LENGTH, MIN_NAME_LENGTH, Role
 from photos.serializers import FileUrlField
 
 MAX_EMAIL_LENGTH = 254
+# Narrower than Django's validator: no quoted or encoded local part, IP literal or bare host.
+EMAIL_PATTERN = re.compile(r"[a-z0-9._+'&=-]+@[a-z0-9.-]+\.[a-z0-9-]+")
 
 
 class PublicUserSerializer(serializers.Serializer):
@@ -30,10 +33,18 @@ class SignInSerializer(serializers.Serializer):
 
 
 class EmailAddressField(serializers.EmailField):
-    """Ignores case and whitespace."""
+    """Ignores case and whitespace, and returns the ASCII form that SMTP delivers to."""
 
     def to_internal_value(self, data: Any) -> str:
-        return "".join(super().to_internal_value(data).split()).lower()
+        address = "".join(super().to_internal_value(data).split()).lower()
+        local_part, _separator, domain = address.rpartition("@")
+        try:
+            ascii_address = f"{local_part}@{domain.encode('idna').decode()}"
+        except UnicodeError:
+            self.fail("invalid")
+        if not EMAIL_PATTERN.fullmatch(ascii_address):
+            self.fail("invalid")
+        return ascii_address
 
 
 class CodeField(serializers.RegexField):

@@ -34,7 +34,8 @@ def process_photo(file: File) -> ProcessedPhoto:
         image = _decode_image(file)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(f"file has more than {MAX_PIXEL_COUNT} pixels.") from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except Exception as error:
+        # Malformed data makes Pillow raise many unrelated types, IndexError among them.
         formats = ", ".join(ACCEPTED_FORMATS)
         raise InvalidPhotoError(f"file is not a complete image in one of {formats}.") from error
 

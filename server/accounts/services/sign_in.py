@@ -1,6 +1,7 @@
 import logging
 import secrets
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 
 from django.core.mail import send_mail
 from django.db import transaction
@@ -10,6 +11,7 @@ from django.utils.translation import gettext
 
 from accounts.errors import (
     AccountSuspendedError,
+    EmailRefusedError,
     EmailUnavailableError,
     ExpiredCodeError,
     IncorrectCodeError,
@@ -97,6 +99,9 @@ def _send_code_email(email: str, code: str, language: str) -> None:
         )
     try:
         send_mail(subject, body % values, from_email=None, recipient_list=[email])
+    except SMTPRecipientsRefused as error:
+        logger.warning("The mail server refused the recipient of a sign-in code.")
+        raise EmailRefusedError("The mail server refused email as a recipient.") from error
     except OSError as error:
         # SMTPException is an OSError. Its message can hold the address, so log only the type.
         logger.error("Sending a sign-in code failed: %s", type(error).__name__)

@@ -109,6 +109,7 @@ export default {
       "Too many codes were requested from your network. You can ask again at {{resetTime}}.",
     verify_client_limit:
       "There were too many tries from your network. You can try again at {{resetTime}}.",
+    email_refused: "We can't send email to that address. Check it.",
     email_unavailable: "We couldn't send the email. Try again.",
     photo_invalid: "That file isn't a photo we can read. Choose another.",
     photo_too_large: "The photo is over 10 MB. Choose another.",

@@ -109,6 +109,7 @@ export default {
       "Se pidieron demasiados códigos desde tu red. Podrás pedir otro a las {{resetTime}}.",
     verify_client_limit:
       "Hubo demasiados intentos desde tu red. Podrás reintentar a las {{resetTime}}.",
+    email_refused: "No podemos enviar correos a esa dirección. Revísala.",
     email_unavailable: "No pudimos enviar el correo. Inténtalo de nuevo.",
     photo_invalid: "Ese archivo no es una foto que podamos leer. Elige otra.",
     photo_too_large: "La foto pesa más de 10 MB. Elige otra.",
