@@ -7,6 +7,8 @@ export const ASSISTANT_HANDLE = "@altiro";
 
 const NEARBY_RADIUS_METERS = 25_000;
 const MAX_DISPLAYED_COUNT = 999;
+const EXCERPT_LENGTH = 280;
+const EXCERPT_LINE_COUNT = 6;
 // The first group rules out an email address, and the lookahead a longer name or a domain.
 const MENTION_PATTERN = /(^|[^\w@])(@altiro)(?!\w|\.\w)/i;
 const PARTIAL_MENTION_PATTERN = /(^|\s)(@[a-z]{0,5})$/i;
@@ -19,6 +21,19 @@ export function normalizeText(text) {
 /** Counts code points, as the server does: `length` counts most emoji twice. */
 export function countCharacters(text) {
   return [...normalizeText(text)].length;
+}
+
+/** Returns the start of a long `text`, cut between words, or else `text` itself. */
+export function getExcerpt(text) {
+  const lines = text.split("\n").slice(0, EXCERPT_LINE_COUNT).join("\n");
+  const characters = [...lines];
+  if (characters.length <= EXCERPT_LENGTH) {
+    return lines.trimEnd();
+  }
+  return characters
+    .slice(0, EXCERPT_LENGTH)
+    .join("")
+    .replace(/\s+\S{0,30}$/, "");
 }
 
 /** Returns `text` in parts. Those at odd indexes are mentions of the assistant. */

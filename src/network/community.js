@@ -156,6 +156,15 @@ export function removeAuthorContent(authorId) {
   updatePages(["/posts/{id}/replies"], dropAuthor);
 }
 
+export async function setFollowing(id, isFollowing) {
+  const method = isFollowing ? "POST" : "DELETE";
+  const profile = await requestById(method, "/follows/{id}", id);
+  const { queryKey } = buildProfileOptions(id);
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, profile);
+  refreshQueries("/posts", { feed: "following" });
+}
+
 /** Refetches the queries of `path` whose key includes `key`; unobserved ones on their next use. */
 export function refreshQueries(path, key = {}) {
   return queryClient.invalidateQueries({ queryKey: [path, key] });

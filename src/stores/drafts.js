@@ -28,15 +28,21 @@ export function clearPostDraft() {
   useDraftsStore.setState({ post: EMPTY_POST });
 }
 
+function findReplyDraft({ replies }, postId) {
+  return replies.find((draft) => draft.postId === postId);
+}
+
 export function useReplyDraft(postId) {
-  return useDraftsStore(({ replies }) =>
-    replies.find((draft) => draft.postId === postId),
-  );
+  return useDraftsStore((state) => findReplyDraft(state, postId));
+}
+
+export function getReplyDraft(postId) {
+  return findReplyDraft(useDraftsStore.getState(), postId);
 }
 
 export function updateReplyDraft(postId, changes) {
   useDraftsStore.setState(({ replies }) => {
-    const draft = replies.find((reply) => reply.postId === postId) ?? {
+    const draft = getReplyDraft(postId) ?? {
       id: randomUUID(),
       postId,
     };

@@ -69,7 +69,6 @@ export default {
     publishedElsewhere: "Posted in {{place}}, outside the area you're viewing.",
     alreadyPublished:
       "It was already posted, without your latest changes. We kept them as a draft.",
-    draftSaved: "We saved your draft.",
     discard: "Discard draft",
     discardTitle: "Discard the draft?",
     discardText: "The text and photos you added will be deleted.",
@@ -82,6 +81,19 @@ export default {
     locationOff: "Only the commune and a rough distance are shown",
     locationOn: "{{place}} · rounded to 1 km",
     locating: "Finding your location…",
+    locationFailures: {
+      denied:
+        "We can't add your location without permission. You can still post.",
+      blocked:
+        "To add your location, turn it on for Altiro in settings. You can also post without it.",
+      servicesOff:
+        "Your phone's location is off. Turn it on, or post without it.",
+      unavailable:
+        "We couldn't get your location. Try again, or post without it.",
+      outsideChile:
+        "You seem to be outside Chile. You can post without a location.",
+      offline: "We need a connection to tell which commune you're in.",
+    },
     offline: "You need a connection to post. Your draft is saved.",
     notEmergency:
       "No authority reads this feed. In an emergency call 131 (ambulance), 132 (fire) or 133 (police).",

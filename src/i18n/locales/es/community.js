@@ -70,7 +70,6 @@ export default {
       "Publicado en {{place}}, fuera de la zona que estás viendo.",
     alreadyPublished:
       "Ya se había publicado, sin tus últimos cambios. Los guardamos como borrador.",
-    draftSaved: "Guardamos tu borrador.",
     discard: "Descartar borrador",
     discardTitle: "¿Descartar el borrador?",
     discardText: "Se borrarán el texto y las fotos que agregaste.",
@@ -83,6 +82,19 @@ export default {
     locationOff: "Se muestra solo la comuna y una distancia aproximada",
     locationOn: "{{place}} · aproximada a 1 km",
     locating: "Buscando tu ubicación…",
+    locationFailures: {
+      denied:
+        "Sin permiso de ubicación no podemos agregarla. Puedes publicar igual.",
+      blocked:
+        "Para agregar tu ubicación, actívala para Altiro en los ajustes. También puedes publicar sin ella.",
+      servicesOff:
+        "La ubicación del teléfono está apagada. Enciéndela o publica sin ella.",
+      unavailable:
+        "No pudimos obtener tu ubicación. Inténtalo de nuevo o publica sin ella.",
+      outsideChile:
+        "Parece que estás fuera de Chile. Puedes publicar sin ubicación.",
+      offline: "Necesitamos conexión para saber en qué comuna estás.",
+    },
     offline: "Necesitas conexión para publicar. Tu borrador queda guardado.",
     notEmergency:
       "Ninguna autoridad lee este muro. En una emergencia llama al 131 (ambulancia), 132 (Bomberos) o 133 (Carabineros).",
