@@ -59,7 +59,7 @@ export default function PhotoGrid({ photos }) {
             >
               <Image
                 testID="post-photo-image"
-                source={photos[index].feedUrl}
+                source={photos[index].thumbnailUrl}
                 recyclingKey={photos[index].id}
                 alt=""
                 transition={150}

@@ -15,7 +15,8 @@ export function requestById(method, path, id, body) {
   return requestApi(method, path, { params: { path: { id } }, body });
 }
 
-function buildPagedOptions(path, key, params) {
+/** Returns the infinite-query options of a `{ results, next }` route. */
+export function buildPagedOptions(path, key, params) {
   return {
     queryKey: [path, key],
     queryFn: ({ pageParam }) =>

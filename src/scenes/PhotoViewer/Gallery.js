@@ -29,7 +29,7 @@ function Slide({ photo, label, width, isCurrent, zoom }) {
         <Image
           source={photo.url}
           // The feed has cached it, so something shows at once.
-          placeholder={photo.feedUrl}
+          placeholder={photo.thumbnailUrl}
           placeholderContentFit="contain"
           contentFit="contain"
           // Zooming needs every pixel.

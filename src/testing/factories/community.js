@@ -11,7 +11,7 @@ export function buildPhoto(id = "photo-1") {
   return {
     id,
     url: `https://api.test/${id}.jpg`,
-    feedUrl: `https://api.test/${id}-feed.jpg`,
+    thumbnailUrl: `https://api.test/${id}-feed.jpg`,
     width: 1600,
     height: 1200,
   };
