@@ -1,0 +1,106 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+
+import Button from "~/components/Button";
+import Icon from "~/components/Icon";
+import ListRow from "~/components/ListRow";
+import Text from "~/components/Text";
+import { removeVehicle, saveVehicle, VEHICLE_GROUPS } from "~/stores/vehicle";
+import { spacing } from "~/theme";
+
+import DigitPicker from "./DigitPicker";
+
+export default function VehicleDialog({ vehicle, onClose }) {
+  const { t } = useTranslation();
+  const [digit, setDigit] = useState(vehicle?.digit ?? null);
+  const [group, setGroup] = useState(vehicle?.group ?? null);
+
+  function handleSave() {
+    saveVehicle({ digit, group });
+    onClose();
+  }
+
+  function handleRemove() {
+    removeVehicle();
+    onClose();
+  }
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onClose} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {t("transport.vehicle.title")}
+          </Text>
+          <Text variant="label" color="secondaryText">
+            {t("transport.vehicle.digit")}
+          </Text>
+          <DigitPicker value={digit} onChange={setDigit} />
+          <View role="radiogroup" aria-label={t("transport.vehicle.group")}>
+            {VEHICLE_GROUPS.map((option, index) => (
+              <ListRow
+                key={option}
+                testID={`vehicle-group-${option}`}
+                role="radio"
+                aria-checked={option === group}
+                hasDivider={index > 0}
+                title={t(`transport.vehicle.groups.${option}.title`)}
+                subtitle={t(`transport.vehicle.groups.${option}.text`)}
+                trailing={
+                  <Icon
+                    name={
+                      option === group ? "radiobox-marked" : "radiobox-blank"
+                    }
+                    size={24}
+                    color={option === group ? "primary" : "control"}
+                  />
+                }
+                onPress={() => setGroup(option)}
+              />
+            ))}
+          </View>
+          {vehicle && (
+            <Button
+              testID="vehicle-remove"
+              isCompact
+              mode="danger"
+              label={t("transport.vehicle.remove")}
+              onPress={handleRemove}
+            />
+          )}
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            isCompact
+            mode="text"
+            label={t("common.cancel")}
+            style={styles.action}
+            onPress={onClose}
+          />
+          <Button
+            testID="vehicle-save"
+            isCompact
+            label={t("common.save")}
+            disabled={digit === null || group === null}
+            style={styles.action}
+            onPress={handleSave}
+          />
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: "92%", marginHorizontal: spacing.medium },
+  content: { gap: spacing.small, paddingHorizontal: spacing.medium },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.small,
+    padding: spacing.medium,
+  },
+  action: { flexGrow: 1 },
+});
