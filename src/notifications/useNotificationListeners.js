@@ -1,1 +1,9 @@
-export default function useNotificationListeners() {}
+import useDeviceSync from "./useDeviceSync";
+import useIncomingAlerts from "./useIncomingAlerts";
+import useSystemNotifications from "./useSystemNotifications";
+
+export default function useNotificationListeners() {
+  useSystemNotifications();
+  useDeviceSync();
+  useIncomingAlerts();
+}
