@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { openUrl } from "~/adapters/systemActions";
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import Touchable from "~/components/Touchable";
+import PharmacySummary from "~/containers/PharmacySummary";
+import { buildDirectionsUrl } from "~/lib/pharmacies";
+import { spacing } from "~/theme";
+
+export default function PharmacyCard({ pharmacy, style }) {
+  const { t } = useTranslation();
+  const { name, phone } = pharmacy;
+  const openDirections = () =>
+    openUrl(buildDirectionsUrl(pharmacy, Platform.OS));
+
+  return (
+    <Card testID="pharmacy-card" style={style}>
+      <Touchable
+        accessibilityRole="button"
+        accessibilityHint={t("pharmacies.directionsHint")}
+        onPress={openDirections}
+      >
+        <PharmacySummary pharmacy={pharmacy} />
+      </Touchable>
+      <View style={styles.actions}>
+        <Button
+          testID="pharmacy-directions"
+          isCompact
+          icon="directions"
+          label={t("pharmacies.directions")}
+          aria-label={t("pharmacies.directionsLabel", { name })}
+          onPress={openDirections}
+          style={styles.action}
+        />
+        {phone && (
+          <Button
+            testID="pharmacy-call"
+            isCompact
+            mode="outlined"
+            icon="phone-outline"
+            label={t("pharmacies.call")}
+            aria-label={t("pharmacies.callLabel", { name })}
+            onPress={() => openUrl(`tel:${phone}`)}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.small },
+  action: { minWidth: "42%", flexGrow: 1 },
+});
