@@ -74,7 +74,11 @@ module.exports = {
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-notifications",
-      { icon: "./src/assets/notification-icon.png", color: BRAND_COLOR },
+      {
+        icon: "./src/assets/notification-icon.png",
+        color: BRAND_COLOR,
+        defaultChannel: "quake",
+      },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     [

@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { TextInput } from "react-native-paper";
 
@@ -69,10 +68,11 @@ export default function CityList({ header, failureAction, onSelect }) {
           left={<TextInput.Icon icon="magnify" aria-hidden disabled />}
         />
       </View>
-      <FlashList
+      {/* FlashList can throw when typing shrinks its data while a layout is pending. */}
+      <FlatList
+        initialNumToRender={14}
         data={searchCommunes(data ?? [], searchText)}
         keyExtractor={(commune) => commune.code}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

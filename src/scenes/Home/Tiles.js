@@ -4,6 +4,7 @@ import EarthquakeTile from "./EarthquakeTile";
 import IndicatorsTile from "./IndicatorsTile";
 import MoviesTile from "./MoviesTile";
 import NewsTile from "./NewsTile";
+import NotificationInvite from "./NotificationInvite";
 import PharmacyTile from "./PharmacyTile";
 import PinnedEarthquake from "./PinnedEarthquake";
 import SubwayTile from "./SubwayTile";
@@ -17,6 +18,7 @@ export default function Tiles({ home }) {
       <WeatherAlerts response={home.weather} />
       <WeatherTile response={home.weather} />
       <EarthquakeTile response={home.earthquakes} />
+      <NotificationInvite />
       {home.subway && <SubwayTile response={home.subway} />}
       <IndicatorsTile response={home.indicators} />
       <DailySummaryTile response={home.dailySummary} />
