@@ -72,9 +72,17 @@ async function completeSignIn(page, member) {
   await expect(page.getByTestId("sign-in-screen")).toHaveCount(0);
 }
 
+/** Opens Account from the current tab. Matching by role skips the tabs that are behind it. */
+function openAccount(page) {
+  return page
+    .getByRole("button")
+    .and(page.getByTestId("header-account"))
+    .click();
+}
+
 /** Signs `member` in from a tab, and returns to that tab. */
 async function signIn(page, member) {
-  await page.getByTestId("header-account").filter({ visible: true }).click();
+  await openAccount(page);
   await page.getByTestId("account-sign-in").click();
   await completeSignIn(page, member);
   await page.getByTestId("account-screen").getByTestId("header-back").click();
@@ -82,10 +90,12 @@ async function signIn(page, member) {
 }
 
 module.exports = {
+  buildApiCaller,
   buildEmail,
   completeSignIn,
   createMember,
   enterCredentials,
+  openAccount,
   readSignInCode,
   signIn,
 };

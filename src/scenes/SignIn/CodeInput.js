@@ -31,7 +31,8 @@ export default function CodeInput({ code, hasError, onChange }) {
       {/* No `maxLength`: it would cut pasted text before the code is extracted. */}
       <TextInput
         testID="sign-in-code"
-        aria-label={t("auth.code.label")}
+        accessibilityLabel={t("auth.code.label")}
+        accessibilityHint={t("auth.code.autoSubmit")}
         value={code}
         onChangeText={(text) => onChange(extractCode(text))}
         keyboardType="number-pad"

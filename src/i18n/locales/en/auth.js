@@ -24,6 +24,7 @@ export default {
     text: "Enter the code we sent to",
     label: "6-digit code",
     hint: "It lasts 10 minutes. If it doesn't arrive, check your spam folder.",
+    autoSubmit: "It is sent as soon as you enter the last digit.",
     verifying: "Checking",
     resend: "Send a new code",
     resendIn: "New code in {{seconds}} s",

@@ -24,6 +24,7 @@ export default {
     text: "Escribe el código que enviamos a",
     label: "Código de 6 dígitos",
     hint: "Dura 10 minutos. Si no llega, revisa la carpeta de spam.",
+    autoSubmit: "Se envía solo al completar el último dígito.",
     verifying: "Verificando",
     resend: "Enviar otro código",
     resendIn: "Enviar otro en {{seconds}} s",

@@ -1,0 +1,60 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+
+import EmptyMessage from "~/components/EmptyMessage";
+import LoadFailure from "~/components/LoadFailure";
+import LoadMoreButton from "~/components/LoadMoreButton";
+import Skeleton from "~/components/Skeleton";
+import useBottomInset from "~/hooks/useBottomInset";
+import useRefreshControl from "~/hooks/useRefreshControl";
+import { spacing } from "~/theme";
+
+import ScrollContent from "./ScrollContent";
+
+/** Lists a `usePagedQuery` result in every state. `empty` holds the props of EmptyMessage. */
+export default function PagedList({
+  query,
+  empty,
+  skeletonRowCounts,
+  ...props
+}) {
+  const paddingBottom = spacing.medium + useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+  const { items } = query;
+
+  if (!items) {
+    return (
+      <ScrollContent>
+        {query.error ? (
+          <LoadFailure error={query.error} onRetry={query.refetch} />
+        ) : (
+          <Skeleton rowCounts={skeletonRowCounts} />
+        )}
+      </ScrollContent>
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        <EmptyMessage {...empty} />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      refreshControl={refreshControl}
+      onEndReached={query.fetchNextPage}
+      ListFooterComponent={<LoadMoreButton query={query} />}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.medium, paddingTop: spacing.medium },
+});
