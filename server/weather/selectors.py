@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from itertools import pairwise
@@ -38,10 +39,10 @@ def find_snapshot(commune: Commune) -> Snapshot | None:
     return _build_snapshot(row) if row else None
 
 
-def get_current_snapshots() -> list[Snapshot]:
-    """Return the snapshot of every commune whose forecast is not stale."""
-    rows = CommuneForecast.objects.filter(fetched_at__gte=timezone.now() - MAX_FORECAST_AGE)
-    return [_build_snapshot(row) for row in rows]
+def get_current_snapshots(commune_codes: Iterable[str]) -> list[Snapshot]:
+    """Return the snapshots of `commune_codes` that are not stale."""
+    snapshots = map(_build_snapshot, CommuneForecast.objects.filter(pk__in=commune_codes))
+    return [snapshot for snapshot in snapshots if not snapshot.is_stale]
 
 
 def get_stalest_communes(*, limit: int) -> list[Commune]:

@@ -1,11 +1,15 @@
+from django.db import transaction
 from django.utils import timezone
 
 from weather.forecast import Forecast
 from weather.models import CommuneForecast
+from weather.pushes import push_alerts
+from weather.selectors import get_current_snapshots
 
 
+@transaction.atomic
 def store_forecasts(forecasts: dict[str, Forecast]) -> None:
-    """Replace the forecast of each commune code in `forecasts`."""
+    """Replace the forecast of each commune code in `forecasts`, and push its new alerts."""
     now = timezone.now()
     CommuneForecast.objects.bulk_create(
         [
@@ -21,3 +25,4 @@ def store_forecasts(forecasts: dict[str, Forecast]) -> None:
         unique_fields=["commune_code"],
         update_fields=["fetched_at", "hours", "days"],
     )
+    push_alerts(get_current_snapshots(forecasts.keys()))
