@@ -1,3 +1,45 @@
-export default function NewsTile() {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Button from "~/components/Button";
+import Text from "~/components/Text";
+import Headline from "~/containers/Headline";
+import SourceCard from "~/containers/SourceCard";
+import { spacing } from "~/theme";
+
+export default function NewsTile({ response: { data, source } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stories = data ?? [];
+
+  return (
+    <SourceCard
+      testID="home-news"
+      source={source}
+      icon="newspaper-variant-outline"
+      title={t("news.tileTitle")}
+    >
+      {stories.length === 0 ? (
+        <Text color="secondaryText">{t("news.empty.text")}</Text>
+      ) : (
+        <View style={styles.headlines}>
+          {stories.map((story, index) => (
+            <Headline key={story.id} item={story} hasDivider={index > 0} />
+          ))}
+        </View>
+      )}
+      <Button
+        testID="home-news-all"
+        mode="tonal"
+        isCompact
+        label={t("news.seeAll")}
+        onPress={() => navigation.navigate("Explore", { tab: "news" })}
+      />
+    </SourceCard>
+  );
 }
+
+const styles = StyleSheet.create({
+  headlines: { marginTop: -spacing.gap, marginBottom: -spacing.small },
+});

@@ -1,1 +1,71 @@
-export default {};
+export default {
+  title: "Weather",
+  openHint: "Opens the full forecast",
+  now: "Now",
+  range: "Low {{low}} · High {{high}}",
+  rainChance: "{{percent}} rain",
+  sunrise: "Sunrise {{time}}",
+  sunset: "Sunset {{time}}",
+  nextHours: "Next hours",
+  nextDays: "Next days",
+  wind: "Wind",
+  gusts: "Gusts of up to {{speed}}\u00a0km/h today",
+  uvIndex: "UV index",
+  uvLevels: {
+    low: "Low",
+    moderate: "Moderate",
+    high: "High",
+    veryHigh: "Very high",
+    extreme: "Extreme",
+  },
+  uvAdvice: {
+    normal: "The risk is low today",
+    warning: "Wear sunscreen at midday",
+    high: "Wear sunscreen and a hat",
+    critical: "Avoid the midday sun",
+  },
+  rainToday: "Rain today",
+  probability: "{{percent}} chance",
+  daylight: "Daylight",
+  daylightNote: "From sunrise to sunset",
+  duration: "{{hours}} h {{minutes}} min",
+  conditions: {
+    clear: "Clear",
+    mostlyClear: "Mostly clear",
+    partlyCloudy: "Partly cloudy",
+    cloudy: "Cloudy",
+    fog: "Fog",
+    drizzle: "Drizzle",
+    rain: "Rain",
+    showers: "Showers",
+    snow: "Snow",
+    storm: "Thunderstorm",
+    unknown: "No sky data",
+  },
+  period: "between {{start}} and {{end}}",
+  allDay: "during the day",
+  alerts: {
+    storm: {
+      title: "Thunderstorm {{day}}",
+      text: "Thunderstorms are expected {{period}}",
+    },
+    rain: {
+      title: "Heavy rain {{day}}",
+      text: "{{value}} mm expected {{period}}",
+    },
+    wind: {
+      title: "Strong wind {{day}}",
+      text: "Gusts of up to {{value}} km/h {{period}}",
+    },
+    heat: {
+      title: "Extreme heat {{day}}",
+      text: "Up to {{value}} °C {{period}}",
+    },
+    cold: {
+      title: "Extreme cold {{day}}",
+      text: "Down to {{value}} °C {{period}}",
+    },
+  },
+  alertsNote:
+    "Our alerts are derived from the forecast. They are not official warnings.",
+};

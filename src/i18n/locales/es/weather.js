@@ -1,1 +1,71 @@
-export default {};
+export default {
+  title: "Clima",
+  openHint: "Abre el pronóstico completo",
+  now: "Ahora",
+  range: "Mín. {{low}} · Máx. {{high}}",
+  rainChance: "{{percent}} de lluvia",
+  sunrise: "Amanece {{time}}",
+  sunset: "Atardece {{time}}",
+  nextHours: "Próximas horas",
+  nextDays: "Próximos días",
+  wind: "Viento",
+  gusts: "Hoy, rachas de hasta {{speed}}\u00a0km/h",
+  uvIndex: "Índice UV",
+  uvLevels: {
+    low: "Bajo",
+    moderate: "Moderado",
+    high: "Alto",
+    veryHigh: "Muy alto",
+    extreme: "Extremo",
+  },
+  uvAdvice: {
+    normal: "Hoy el riesgo es bajo",
+    warning: "Usa bloqueador al mediodía",
+    high: "Usa bloqueador y sombrero",
+    critical: "Evita el sol del mediodía",
+  },
+  rainToday: "Lluvia hoy",
+  probability: "{{percent}} de probabilidad",
+  daylight: "Luz de día",
+  daylightNote: "Del amanecer al atardecer",
+  duration: "{{hours}} h {{minutes}} min",
+  conditions: {
+    clear: "Despejado",
+    mostlyClear: "Casi despejado",
+    partlyCloudy: "Parcialmente nublado",
+    cloudy: "Nublado",
+    fog: "Niebla",
+    drizzle: "Llovizna",
+    rain: "Lluvia",
+    showers: "Chubascos",
+    snow: "Nieve",
+    storm: "Tormenta eléctrica",
+    unknown: "Sin datos del cielo",
+  },
+  period: "entre las {{start}} y las {{end}}",
+  allDay: "durante el día",
+  alerts: {
+    storm: {
+      title: "Tormenta eléctrica {{day}}",
+      text: "Se esperan tormentas {{period}}",
+    },
+    rain: {
+      title: "Lluvia intensa {{day}}",
+      text: "Se esperan {{value}} mm {{period}}",
+    },
+    wind: {
+      title: "Viento fuerte {{day}}",
+      text: "Rachas de hasta {{value}} km/h {{period}}",
+    },
+    heat: {
+      title: "Calor extremo {{day}}",
+      text: "Hasta {{value}} °C {{period}}",
+    },
+    cold: {
+      title: "Frío extremo {{day}}",
+      text: "Bajará hasta {{value}} °C {{period}}",
+    },
+  },
+  alertsNote:
+    "Nuestros avisos se calculan del pronóstico. No son alertas oficiales.",
+};
