@@ -6,6 +6,7 @@ from django.db.models import Q
 from django.forms import model_to_dict
 from django.utils import timezone
 
+from earthquakes.alerts import record_earthquake_alert
 from earthquakes.matching import OTHER_AGENCY_TOLERANCE, find_duplicate, is_preferred
 from earthquakes.models import Earthquake
 from earthquakes.parser import Solution
@@ -16,20 +17,28 @@ MAX_CLOCK_SKEW = timedelta(minutes=10)
 
 
 def store_solutions(solutions: list[Solution]) -> None:
-    """Insert new events, revise known ones and merge duplicates. Unchanged rows are not written."""
+    """Insert new events, revise known ones and merge duplicates.
+
+    A new event or magnitude raises an alert, except in the first import. The source's lock
+    serialises the callers.
+    """
     solutions = _drop_future_solutions(solutions)
     if not solutions:
         return
 
     earthquakes = _load_candidates(solutions)
+    is_first_import = not earthquakes and not Earthquake.objects.exists()
     stored_values = {earthquake.id: model_to_dict(earthquake) for earthquake in earthquakes}
     # Strongest first: a foreshock must not claim the other agency's row of the main shock.
     for solution in sorted(solutions, key=lambda solution: solution.magnitude, reverse=True):
         _apply_solution(solution, earthquakes)
 
     for earthquake in earthquakes:
-        if model_to_dict(earthquake) != stored_values.get(earthquake.id):
-            earthquake.save(force_insert=earthquake.id not in stored_values)
+        previous_values = stored_values.get(earthquake.id, {})
+        if model_to_dict(earthquake) != previous_values:
+            earthquake.save(force_insert=not previous_values)
+        if not is_first_import and earthquake.magnitude != previous_values.get("magnitude"):
+            record_earthquake_alert(earthquake)
 
 
 def _drop_future_solutions(solutions: list[Solution]) -> list[Solution]:
