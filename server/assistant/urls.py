@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assistant.views import AskView, DailySummaryView
+
+urlpatterns = [
+    path("assistant/ask", AskView.as_view()),
+    path("daily-summary", DailySummaryView.as_view()),
+]

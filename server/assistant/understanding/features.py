@@ -51,7 +51,9 @@ class Lexicon:
 
     def find_groups(self, text: str) -> list[str]:
         """Return the groups that have a term in `text`, in order of appearance."""
-        return list(dict.fromkeys(self._groups_by_term[term] for term in self._pattern.findall(text)))
+        return list(
+            dict.fromkeys(self._groups_by_term[term] for term in self._pattern.findall(text))
+        )
 
 
 @cache

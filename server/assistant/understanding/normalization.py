@@ -38,6 +38,7 @@ ENTITY_WORDS = ["manana", "tomorrow", "miercoles", "viernes", "sabado", "domingo
 def split_tokens(text: str) -> list[str]:
     """Return the tokens of `text`, with abbreviations expanded and spelling unchanged."""
     folded_text = re.sub(r"['’´`]", "", fold_text(text).replace("u.f", "uf"))
+    folded_text = re.sub(r"(?<=[0-9])k\b", " mil", folded_text)
     abbreviations = read_table("abbreviations")
     tokens = TOKEN_PATTERN.findall(re.sub(r"([a-z])\1{2,}", r"\1", folded_text))
     return " ".join(abbreviations.get(token, token) for token in tokens).split()
@@ -60,7 +61,9 @@ def correct_spelling(token: str) -> str:
     sound = build_sound_key(token)
     # A known word is only respelled ("farmasia"), never edited ("dolor" is not "dolar").
     max_distance = 0 if is_known_word(token) else get_max_edit_distance(token)
-    match = process.extractOne(sound, list(keywords), scorer=OSA.distance, score_cutoff=max_distance)
+    match = process.extractOne(
+        sound, list(keywords), scorer=OSA.distance, score_cutoff=max_distance
+    )
     return keywords[match[0]] if match else token
 
 

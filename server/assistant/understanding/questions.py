@@ -11,7 +11,7 @@ from assistant.understanding.places import find_commune
 from communes.catalog import Commune
 
 # "@altiro" in any letter case, but not as part of an email address or of a longer handle.
-HANDLE_PATTERN = re.compile(r"(?<![\w@])@altiro(?![\w@]|\.(?:cl|com|net|org)\b)", re.IGNORECASE)
+HANDLE_PATTERN = re.compile(r"(?<![\w@])@altiro(?!\w|\.\w)", re.IGNORECASE)
 CLAUSE_BOUNDARY_PATTERN = re.compile(
     r"[¿?!;\n+&]|[.,](?![0-9])|\b(?:y(?! canto)|and|plus|also|adem[aá]s|tambi[eé]n|de paso)\b",
     re.IGNORECASE,
@@ -29,6 +29,8 @@ PREDICTION_PATTERN = re.compile(
 )
 # The cached data says nothing about the future of these topics.
 UNPREDICTABLE_TOPICS = {Topic.EARTHQUAKE, Topic.INDICATORS, Topic.FUEL}
+# The cached data of these topics covers only Chile.
+DOMESTIC_TOPICS = {Topic.EARTHQUAKE, Topic.WEATHER, Topic.FUEL}
 
 MIN_CONFIDENCE = 0.3
 # A fragment has less context than a whole question, so it needs more confidence.
@@ -64,7 +66,7 @@ def understand_question(question: str) -> Understanding:
 def _find_intents(text: str) -> list[Intent]:
     clauses = [clause for clause in CLAUSE_BOUNDARY_PATTERN.split(text) if clause.strip()]
     scores, *clause_scores = compute_topic_scores([text, *clauses])
-    if find_emergency_kinds(text) or scores[Topic.EMERGENCY] >= MIN_EMERGENCY_CONFIDENCE:
+    if find_emergency_kinds(text) or _is_likely_emergency(scores):
         return [Intent(Topic.EMERGENCY, text)]
 
     intents = _group_clauses(clauses, list(map(_select_clause_topic, clauses, clause_scores)))
@@ -75,18 +77,29 @@ def _find_intents(text: str) -> list[Intent]:
     return [Intent(topic or Topic.UNSUPPORTED, text)]
 
 
+def _is_likely_emergency(scores: TopicScores) -> bool:
+    """An emergency outranks a moderate score for another topic, but not a confident one."""
+    rival_score = max(score for topic, score in scores.items() if topic is not Topic.EMERGENCY)
+    return scores[Topic.EMERGENCY] >= max(MIN_EMERGENCY_CONFIDENCE, rival_score / 2)
+
+
 def _select_topic(text: str, scores: TopicScores, min_confidence: float) -> Topic | None:
     topic = max(scores, key=scores.__getitem__)
     if scores[topic] < min_confidence:
         return None
-    is_prediction = topic in UNPREDICTABLE_TOPICS and PREDICTION_PATTERN.search(prepare_text(text))
-    return Topic.UNSUPPORTED if is_prediction else topic
+    prepared_text = prepare_text(text)
+    is_prediction = topic in UNPREDICTABLE_TOPICS and PREDICTION_PATTERN.search(prepared_text)
+    is_abroad = topic in DOMESTIC_TOPICS and "abroad" in find_word_classes(prepared_text)
+    return Topic.UNSUPPORTED if is_prediction or is_abroad else topic
 
 
 def _select_clause_topic(clause: str, scores: TopicScores) -> Topic | None:
     topic = _select_topic(clause, scores, MIN_CLAUSE_CONFIDENCE)
     if topic is Topic.UNSUPPORTED:
         return topic if _is_unsupported_request(prepare_text(clause)) else None
+    if topic is Topic.NEWS:
+        # In "¿qué pasó, tembló?", the first clause does not ask for the news.
+        return topic if topic in find_keyword_topics(prepare_text(clause)) else None
     return None if topic is Topic.EMERGENCY else topic
 
 

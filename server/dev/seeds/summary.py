@@ -1,0 +1,5 @@
+from assistant.services.summaries import write_summary_if_due
+
+
+def load_seed() -> None:
+    write_summary_if_due()
