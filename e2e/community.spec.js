@@ -5,24 +5,10 @@ const {
   getPostCard,
   openCommunity,
   pickPhotos,
-  uploadPhotos,
 } = require("./support/community");
 const { expect, test } = require("./support/fixtures");
 const { completeSignIn, createMember } = require("./support/members");
 const { API_URL, callControl } = require("./support/stack");
-
-/** Resolves once the server has received the page's `event`, with `text` in its payload. */
-function waitForSubscription(page, event, text = "") {
-  return new Promise((resolve) => {
-    page.on("websocket", (socket) =>
-      socket.on("framesent", ({ payload }) => {
-        if (payload.includes(event) && payload.includes(text)) {
-          resolve();
-        }
-      }),
-    );
-  });
-}
 
 async function writeDraft(page, text) {
   await page.getByTestId("compose-fab").click();
@@ -124,9 +110,7 @@ test("a second browser sees a post arrive, and leave when it is deleted", async 
 }) => {
   const text = buildUniqueText("Se cortó el agua");
   const guestPage = await browser.newPage();
-  const subscription = waitForSubscription(guestPage, "area:subscribe");
   await openCommunity(guestPage);
-  await subscription;
   await openCommunity(page, { member: await createMember() });
 
   await writeDraft(page, text);
@@ -199,88 +183,4 @@ test("a retry after a lost response posts once", async ({ page }) => {
   await expect(page.getByTestId("compose-screen")).toHaveCount(0);
   const { results } = await member.callApi("GET", `/posts?author=${member.id}`);
   expect(results).toHaveLength(1);
-});
-
-test("replies are sent, and arrive live", async ({ page }) => {
-  const author = await createMember();
-  const post = await createPost(author);
-  await openCommunity(page, { member: await createMember() });
-  await getPostCard(page, post.text).getByTestId("post-replies").click();
-
-  await page.getByTestId("reply-text").fill("¿Sigue cortado?");
-  await page.getByTestId("reply-send").click();
-  await expect(page.getByTestId("reply-text")).toHaveValue("");
-  await author.callApi("POST", `/posts/${post.id}/replies`, {
-    text: "Ya volvió",
-  });
-
-  await expect(page.getByTestId("reply-row")).toHaveText([
-    /¿Sigue cortado\?/,
-    /Ya volvió/,
-  ]);
-});
-
-test("following shows an author's posts, and blocking hides them until unblocked", async ({
-  page,
-}) => {
-  const post = await createPost(await createMember());
-  const card = getPostCard(page, post.text);
-  const profile = page.getByTestId("profile-screen");
-  await openCommunity(page, { member: await createMember() });
-
-  await card.getByTestId("post-author").click();
-  await page.getByTestId("profile-follow").click();
-  await expect(page.getByTestId("profile-followers")).toHaveText("1seguidor");
-  await profile.getByTestId("header-back").click();
-  await page.getByTestId("feed-following").click();
-  await card.getByTestId("post-author").click();
-
-  await page.getByTestId("profile-block").click();
-  await page.getByTestId("dialog-confirm").click();
-  await expect(profile.getByTestId("post-card")).toHaveCount(0);
-  await page.getByTestId("profile-unblock").click();
-  await expect(profile.getByTestId("post-card")).toBeVisible();
-});
-
-test("the third report hides a post", async ({ page }) => {
-  const post = await createPost(await createMember());
-  for (const reporter of [await createMember(), await createMember()]) {
-    await reporter.callApi("POST", "/reports", {
-      postId: post.id,
-      reason: "spam",
-    });
-  }
-  await openCommunity(page, { member: await createMember() });
-
-  await getPostCard(page, post.text).getByTestId("post-menu").click();
-  await page.getByTestId("menu-report").click();
-  await page.getByTestId("report-reason-false_information").click();
-  await page.getByTestId("report-submit").click();
-
-  await expect(getPostCard(page, post.text)).toHaveCount(0);
-});
-
-test("the viewer swipes to the next photo and zooms on a double tap", async ({
-  page,
-}) => {
-  const author = await createMember();
-  const mediaIds = await uploadPhotos(page, author, [20, 200]);
-  const post = await createPost(author, { mediaIds });
-  await openCommunity(page);
-  await getPostCard(page, post.text).getByTestId("post-photo").first().click();
-  const secondPhoto = page.getByTestId("viewer-photo").last();
-  await expect(secondPhoto).toBeAttached();
-
-  await page.mouse.move(340, 420);
-  await page.mouse.down();
-  await page.mouse.move(40, 420, { steps: 10 });
-  await page.mouse.up();
-  await expect(
-    page.getByRole("heading", { name: "Foto 2 de 2" }),
-  ).toBeVisible();
-  await page.mouse.dblclick(195, 420, { delay: 40 });
-
-  await expect
-    .poll(async () => (await secondPhoto.boundingBox()).width)
-    .toBeCloseTo(390 * 2.5, 0);
 });

@@ -46,11 +46,11 @@ function alterFeed(page, getChanges) {
   });
 }
 
-test.afterEach(() =>
-  Promise.all(
-    members.splice(0).map((member) => member.callApi("DELETE", "/me")),
-  ),
-);
+test.afterEach(async () => {
+  for (const member of members.splice(0)) {
+    await member.callApi("DELETE", "/me");
+  }
+});
 
 test("feed, detail and profile", async ({ page }) => {
   const [viewer, camila, tomas] = [
@@ -75,6 +75,7 @@ test("feed, detail and profile", async ({ page }) => {
     await member.callApi("POST", `/posts/${post.id}/replies`, { text });
   }
   await openCommunity(page, { member: viewer, position: POSITIONS.nunoa });
+  await expect(page.getByTestId("toast")).toHaveCount(0);
   await captureScreen(page, "community-feed");
 
   await addPost(tomas, { text: "Semáforo apagado en Irarrázaval." });
@@ -164,6 +165,7 @@ test("compose", async ({ page }) => {
   const member = await addMember("Inés Soto");
   await addPost(member, { text: "Feria libre en la plaza hasta las dos." });
   await openCommunity(page, { member, position: POSITIONS.nunoa });
+  await expect(page.getByTestId("toast")).toHaveCount(0);
   await page.getByTestId("compose-fab").click();
   await captureScreen(page, "compose-empty");
 

@@ -20,14 +20,29 @@ function createPost(member, fields) {
   });
 }
 
+/** Resolves once the page has asked for its area's live events. */
+function waitForAreaSubscription(page) {
+  return new Promise((resolve) => {
+    page.on("websocket", (socket) =>
+      socket.on("framesent", ({ payload }) => {
+        if (payload.includes("area:subscribe")) {
+          resolve();
+        }
+      }),
+    );
+  });
+}
+
 /** Installs the app and opens Community, as `member` or as a guest. */
 async function openCommunity(page, { member, ...launchOptions } = {}) {
+  const subscription = waitForAreaSubscription(page);
   await launchApp(page, { city: PUNTA_ARENAS.name, ...launchOptions });
   if (member) {
     await signIn(page, member);
   }
   await page.getByTestId("tab-community").click();
   await expect(page.getByTestId("community-screen")).toBeVisible();
+  await subscription;
 }
 
 function getPostCard(page, text) {

@@ -171,6 +171,13 @@ export function refreshQueries(path, key = {}) {
   return queryClient.invalidateQueries({ queryKey: [path, key] });
 }
 
+/** Restarts the fetches in flight, whose responses may predate a change and would undo it. */
+export function restartPostFetches() {
+  for (const path of ["/posts", "/posts/{id}"]) {
+    queryClient.refetchQueries({ queryKey: [path], fetchStatus: "fetching" });
+  }
+}
+
 export function refreshCommunity() {
   return Promise.all(COMMUNITY_PATHS.map((path) => refreshQueries(path)));
 }

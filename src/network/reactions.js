@@ -1,6 +1,6 @@
 import { applyReaction } from "~/lib/posts";
 
-import { requestById, updatePost } from "./community";
+import { requestById, restartPostFetches, updatePost } from "./community";
 import { showErrorToast } from "./errorMessages";
 
 // The member's latest choice by post id, while a request for that post is in flight.
@@ -36,6 +36,7 @@ export async function setReaction({ id, myReaction }, kind) {
       myReaction: response.myReaction,
       reactionCounts: response.reactionCounts,
     }));
+    restartPostFetches();
   } catch (error) {
     updatePost(id, (post) => applyReaction(post, confirmedKind));
     showErrorToast(error);

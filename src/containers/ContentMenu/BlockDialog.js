@@ -16,13 +16,13 @@ export default function BlockDialog({ user, onClose, onBlocked }) {
   const block = useMutation({
     mutationFn: () => requestById("POST", "/blocks/{id}", user.id),
     onSuccess() {
-      onClose();
       onBlocked?.();
       removeAuthorContent(user.id);
       refreshCommunity();
       showToast(t("community.block.done", { name }));
     },
     onError: showErrorToast,
+    onSettled: onClose,
   });
 
   return (

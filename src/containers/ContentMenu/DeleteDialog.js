@@ -31,7 +31,6 @@ export default function DeleteDialog({ post, reply, onClose, onPostDeleted }) {
         ? deleteContent("/replies/{id}", reply.id)
         : deleteContent("/posts/{id}", post.id),
     onSuccess() {
-      onClose();
       if (reply) {
         removeReply(post.id, reply.id);
         refreshQueries("/posts/{id}", { id: post.id });
@@ -42,6 +41,7 @@ export default function DeleteDialog({ post, reply, onClose, onPostDeleted }) {
       showToast(t(`${textKey}.done`));
     },
     onError: showErrorToast,
+    onSettled: onClose,
   });
 
   return (

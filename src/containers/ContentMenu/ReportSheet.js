@@ -9,7 +9,7 @@ import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import { requestApi } from "~/network/client";
-import { showErrorToast } from "~/network/errorMessages";
+import { describeError } from "~/network/errorMessages";
 import { showToast } from "~/stores/toast";
 import { MIN_TOUCH_SIZE, spacing } from "~/theme";
 
@@ -33,7 +33,6 @@ export default function ReportSheet({ post, reply, onClose }) {
       onClose();
       showToast(t("community.report.sent"));
     },
-    onError: showErrorToast,
   });
 
   return (
@@ -66,6 +65,11 @@ export default function ReportSheet({ post, reply, onClose }) {
           </Touchable>
         ))}
       </View>
+      {report.error && (
+        <Text role="alert" variant="caption" color="error" style={styles.error}>
+          {describeError(report.error)}
+        </Text>
+      )}
       <Button
         testID="report-submit"
         icon="flag-outline"
@@ -87,4 +91,5 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   label: { flex: 1 },
+  error: { marginBottom: spacing.gap },
 });

@@ -3,17 +3,14 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Button from "~/components/Button";
 import EmptyMessage from "~/components/EmptyMessage";
 import PostList from "~/containers/PostList";
 import useRequireMember from "~/hooks/useRequireMember";
 import { selectFeed } from "~/stores/feed";
-import { radii, spacing } from "~/theme";
-import { FLOATING_SHADOW } from "~/theme/communityColors";
+import { spacing } from "~/theme";
 
+import ComposeButton, { FAB_HEIGHT } from "./ComposeButton";
 import NewPostsPill from "./NewPostsPill";
-
-const FAB_HEIGHT = 56;
 
 export default function Feed({ feed, query, newPostCount }) {
   const { t } = useTranslation();
@@ -59,27 +56,12 @@ export default function Feed({ feed, query, newPostCount }) {
       {newPostCount > 0 && (
         <NewPostsPill count={newPostCount} onShow={showNewPosts} />
       )}
-      <Button
-        testID="compose-fab"
-        icon="pencil"
-        label={t("community.feed.compose")}
-        onPress={openCompose}
-        style={styles.fab}
-      />
+      <ComposeButton onPress={openCompose} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   feed: { flex: 1 },
-  fab: {
-    position: "absolute",
-    right: spacing.medium,
-    bottom: spacing.medium,
-    minHeight: FAB_HEIGHT,
-    paddingHorizontal: 20,
-    borderRadius: radii.card,
-    boxShadow: FLOATING_SHADOW,
-  },
   fabClearance: { height: spacing.huge },
 });

@@ -19,13 +19,13 @@ import { spacing } from "~/theme";
 import ReplyBox from "./ReplyBox";
 import ReplyRow from "./ReplyRow";
 
-function NoReplies({ query }) {
+function NoReplies({ query, replyCount }) {
   const { t } = useTranslation();
 
-  if (query.isLoading) {
+  if (replyCount > 0 && query.isLoading) {
     return <Skeleton rowCounts={[1]} />;
   }
-  if (!query.items) {
+  if (replyCount > 0 && !query.items) {
     return <LoadFailure error={query.error} onRetry={query.refetch} />;
   }
   return (
@@ -75,7 +75,9 @@ export default function Thread({ post, onRefresh, onOpenMenu }) {
             />
           </View>
         }
-        ListEmptyComponent={<NoReplies query={replies} />}
+        ListEmptyComponent={
+          <NoReplies query={replies} replyCount={post.replyCount} />
+        }
         ListFooterComponent={<LoadMoreButton query={replies} />}
         onEndReached={replies.fetchNextPage}
         refreshControl={refreshControl}

@@ -25,7 +25,7 @@ const PARAMS = { params: { id: "post-1" } };
 
 async function renderDetail({ user = buildUser(), replies = [] } = {}) {
   signInAs(user);
-  stubApiResponse("/posts/post-1", buildPost());
+  stubApiResponse("/posts/post-1", buildPost({ replyCount: replies.length }));
   stubApiResponse(REPLIES_PATH, buildPage(replies));
   renderWithProviders(<PostDetail />, PARAMS);
   await screen.findByText(

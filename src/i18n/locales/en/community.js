@@ -7,7 +7,7 @@ export default {
     compose: "Post",
     newPosts_one: "{{count}} new post",
     newPosts_other: "{{count}} new posts",
-    end: "That's all for now. Posts last 24 hours.",
+    end: "That's all for now.\nPosts last 24 hours.",
     loadMore: "Load more",
     emptyNearby: {
       title: "All quiet around here",
@@ -156,7 +156,7 @@ export default {
     actionWithName: "Block {{name}}",
     title: "Block {{name}}?",
     text: "You'll stop following each other and seeing each other's posts and replies. You can undo this in Account.",
-    done: "You blocked {{name}}.",
+    done: "You blocked {{name}}",
     undo: "Unblock",
     blockedTitle: "You blocked this person",
     blockedText: "You don't see their posts, and they don't see yours.",

@@ -7,7 +7,7 @@ export default {
     compose: "Publicar",
     newPosts_one: "{{count}} publicación nueva",
     newPosts_other: "{{count}} publicaciones nuevas",
-    end: "Eso es todo por ahora. Las publicaciones duran 24 horas.",
+    end: "Eso es todo por ahora.\nLas publicaciones duran 24 horas.",
     loadMore: "Cargar más",
     emptyNearby: {
       title: "Todo tranquilo por aquí",
@@ -156,7 +156,7 @@ export default {
     actionWithName: "Bloquear a {{name}}",
     title: "¿Bloquear a {{name}}?",
     text: "Dejarán de seguirse y de ver sus publicaciones y respuestas. Puedes deshacerlo en Cuenta.",
-    done: "Bloqueaste a {{name}}.",
+    done: "Bloqueaste a {{name}}",
     undo: "Desbloquear",
     blockedTitle: "Bloqueaste a esta persona",
     blockedText: "No ves lo que publica, y tampoco ve lo que publicas tú.",
