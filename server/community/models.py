@@ -48,11 +48,14 @@ def build_empty_reaction_counts() -> dict[str, int]:
 
 def build_author_filter(viewer: User | None) -> Q:
     """Match content whose author is active and has no block with `viewer`, in either direction."""
-    condition = Q(author__deleted_at=None, author__suspended_at=None)
-    if viewer:
-        condition &= ~Exists(Block.objects.filter(blocker=viewer, blocked=OuterRef("author")))
-        condition &= ~Exists(Block.objects.filter(blocker=OuterRef("author"), blocked=viewer))
-    return condition
+    is_active = Q(author__deleted_at=None, author__suspended_at=None)
+    if viewer is None:
+        return is_active
+    return Q(
+        is_active,
+        ~Exists(Block.objects.filter(blocker=viewer, blocked=OuterRef("author"))),
+        ~Exists(Block.objects.filter(blocker=OuterRef("author"), blocked=viewer)),
+    )
 
 
 class PostQuerySet(models.QuerySet["Post"]):
@@ -113,11 +116,18 @@ class Post(models.Model):
             models.Index(
                 name="post_live_time_position",
                 fields=["-created_at", "-id", "lat", "lng"],
+                include=["author"],
                 condition=Q(status="live"),
             ),
             # Serves sparse areas.
             models.Index(
                 name="post_live_position", fields=["lat", "lng"], condition=Q(status="live")
+            ),
+            # Serves the Following feed and profiles.
+            models.Index(
+                name="post_live_author_time",
+                fields=["author", "-created_at", "-id"],
+                condition=Q(status="live"),
             ),
         )
 

@@ -1,14 +1,28 @@
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, Lookup, OuterRef, Prefetch, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from community.models import Block, Follow, Post, PostPhoto, PostQuerySet, Reaction, Reply
 from core.geo import Position
+from core.pagination import Cursor, Page, paginate, select_page_rows
 from photos.models import Photo
 from realtime.rooms import NEARBY_RADIUS_KM
+
+FEED_PAGE_SIZE = 20
+
+
+class EqualsAny(Lookup):
+    """SQL `value = ANY(array)`."""
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
+        value, value_params = self.process_lhs(compiler, connection)
+        array, array_params = self.process_rhs(compiler, connection)
+        return f"{value} = ANY({array})", (*value_params, *array_params)
 
 
 @dataclass(frozen=True)
@@ -26,30 +40,40 @@ def build_photo_prefetch(lookup: str = "attachments") -> Prefetch:
     return Prefetch(lookup, PostPhoto.objects.select_related("photo").order_by("index"))
 
 
-def list_posts(viewer: User | None) -> PostQuerySet:
-    """Return the visible posts with all that PostSerializer reads, in two queries."""
-    posts = (
-        Post.objects.visible_to(viewer)
-        .select_related("author__avatar", "assistant_reply")
-        .prefetch_related(build_photo_prefetch())
-    )
-    if viewer is None:
-        return posts
-    reactions = Reaction.objects.filter(post=OuterRef("id"), user=viewer)
-    return posts.annotate(my_reaction=Subquery(reactions.values("kind")))
-
-
 def list_nearby_posts(viewer: User | None, center: Position) -> PostQuerySet:
-    return list_posts(viewer).within_radius(center, NEARBY_RADIUS_KM)
+    return Post.objects.visible_to(viewer).within_radius(center, NEARBY_RADIUS_KM)
 
 
 def list_followed_posts(viewer: User) -> PostQuerySet:
     followees = Follow.objects.filter(follower=viewer).values("followee")
-    return list_posts(viewer).filter(author__in=followees)
+    # With `IN (subquery)` PostgreSQL walks every recent post in time order, which is slow when
+    # the followees post rarely. With an array it reads their posts through the author index.
+    return Post.objects.visible_to(viewer).filter(EqualsAny(F("author"), ArraySubquery(followees)))
+
+
+def list_member_posts(viewer: User | None, author_id: UUID) -> PostQuerySet:
+    return Post.objects.visible_to(viewer).filter(author=author_id)
+
+
+def get_feed_page(posts: PostQuerySet, viewer: User | None, cursor: Cursor | None) -> Page:
+    """Return a page of `posts` for PostSerializer, in two queries."""
+    # The subquery reads index entries only; rows are fetched and joined for this page alone.
+    page_ids = select_page_rows(posts, cursor=cursor, page_size=FEED_PAGE_SIZE).values("id")
+    page_posts = _load_details(Post.objects.filter(id__in=page_ids), viewer)
+    return paginate(page_posts, cursor=None, page_size=FEED_PAGE_SIZE)
 
 
 def get_post(post_id: UUID, viewer: User | None) -> Post:
-    return get_object_or_404(list_posts(viewer), id=post_id)
+    return get_object_or_404(_load_details(Post.objects.visible_to(viewer), viewer), id=post_id)
+
+
+def _load_details(posts: PostQuerySet, viewer: User | None) -> PostQuerySet:
+    posts = posts.select_related("author__avatar", "assistant_reply")
+    posts = posts.prefetch_related(build_photo_prefetch())
+    if viewer is None:
+        return posts
+    reactions = Reaction.objects.filter(post=OuterRef("id"), user=viewer)
+    return posts.annotate(my_reaction=Subquery(reactions.values("kind")))
 
 
 def list_replies(post_id: UUID, viewer: User | None) -> QuerySet[Reply]:

@@ -97,7 +97,7 @@ class PostPhotoSerializer(PhotoSerializer):
 
 
 class PostSerializer(serializers.Serializer):
-    """Reads a row of `selectors.list_posts`. The context must hold the request."""
+    """Reads a post of `get_post` or `get_feed_page`. The context must hold the request."""
 
     id = serializers.UUIDField()
     author = PublicUserSerializer()

@@ -44,10 +44,10 @@ class CursorQuerySerializer(serializers.Serializer):
     cursor = CursorField(default=None)
 
 
-def paginate(
+def select_page_rows(
     queryset: QuerySet, *, cursor: Cursor | None, page_size: int, is_descending: bool = True
-) -> Page:
-    """Return the rows after `cursor`. The model needs `created_at` and a UUID primary key."""
+) -> QuerySet:
+    """Select the rows after `cursor`, plus one that tells whether another page exists."""
     ordering = ("-created_at", "-id") if is_descending else ("created_at", "id")
     if cursor and is_descending:
         queryset = queryset.filter(created_at__lte=cursor.created_at).exclude(
@@ -57,9 +57,16 @@ def paginate(
         queryset = queryset.filter(created_at__gte=cursor.created_at).exclude(
             created_at=cursor.created_at, id__lte=cursor.id
         )
+    return queryset.order_by(*ordering)[: page_size + 1]
 
-    # The extra row tells whether another page exists.
-    rows = list(queryset.order_by(*ordering)[: page_size + 1])
+
+def paginate(
+    queryset: QuerySet, *, cursor: Cursor | None, page_size: int, is_descending: bool = True
+) -> Page:
+    """Return the page after `cursor`. The model needs `created_at` and a UUID primary key."""
+    rows = list(
+        select_page_rows(queryset, cursor=cursor, page_size=page_size, is_descending=is_descending)
+    )
     if len(rows) <= page_size:
         return Page(results=rows, next=None)
     last_row = rows[page_size - 1]

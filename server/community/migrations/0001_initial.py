@@ -283,6 +283,7 @@ class Migration(migrations.Migration):
             index=models.Index(
                 condition=models.Q(("status", "live")),
                 fields=["-created_at", "-id", "lat", "lng"],
+                include=("author",),
                 name="post_live_time_position",
             ),
         ),
@@ -292,6 +293,14 @@ class Migration(migrations.Migration):
                 condition=models.Q(("status", "live")),
                 fields=["lat", "lng"],
                 name="post_live_position",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="post",
+            index=models.Index(
+                condition=models.Q(("status", "live")),
+                fields=["author", "-created_at", "-id"],
+                name="post_live_author_time",
             ),
         ),
     ]

@@ -18,10 +18,8 @@ from community.serializers import (
 from community.services.posts import create_post, delete_post
 from community.services.reactions import remove_reaction, set_reaction
 from community.views.responses import build_response, describe_errors
-from core.pagination import build_page_serializer, paginate
+from core.pagination import build_page_serializer
 from core.requests import get_request_language, validate_body, validate_query
-
-FEED_PAGE_SIZE = 20
 
 PostPageSerializer = build_page_serializer(PostSerializer)
 
@@ -38,12 +36,12 @@ class PostListView(MemberWriteView):
         if "center" in query:
             posts = selectors.list_nearby_posts(viewer, query["center"])
         elif "author" in query:
-            posts = selectors.list_posts(viewer).filter(author=query["author"])
+            posts = selectors.list_member_posts(viewer, query["author"])
         elif viewer:
             posts = selectors.list_followed_posts(viewer)
         else:
             raise NotAuthenticated("feed=following requires a session token.")
-        page = paginate(posts, cursor=query["cursor"], page_size=FEED_PAGE_SIZE)
+        page = selectors.get_feed_page(posts, viewer, query["cursor"])
         return build_response(request, PostPageSerializer, page)
 
     @extend_schema(
