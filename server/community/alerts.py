@@ -1,7 +1,6 @@
 """The push for a followed member's post."""
 
 from collections.abc import Iterable, Sequence
-from datetime import timedelta
 from uuid import UUID
 
 from django.utils.translation import gettext as _
@@ -10,8 +9,6 @@ from community.models import Post
 from core.text import collapse_whitespace
 from notifications.alerts import AlertKind, Audience, Message, record_alert, withdraw_alerts
 
-ALERT_LIFETIME = timedelta(hours=1)
-
 
 def record_post_alert(post: Post, follower_ids: Sequence[UUID]) -> None:
     if not follower_ids:
@@ -19,7 +16,7 @@ def record_post_alert(post: Post, follower_ids: Sequence[UUID]) -> None:
     record_alert(
         kind=AlertKind.FOLLOWED,
         event_key=_build_event_key(post),
-        expires_at=post.created_at + ALERT_LIFETIME,
+        expires_at=post.expires_at,
         path=f"posts/{post.id}",
         audience=Audience(user_ids=follower_ids),
         render_message=lambda commune: Message(
