@@ -17,7 +17,7 @@ from sources.responses import SourceResponse, build_source_response
 from sources.serializers import SourceStateSerializer, build_response_schema
 from sources.tiles import HomeTile
 
-TILE_MOVIE_COUNT = 6
+TILE_MOVIE_COUNT = 3
 # A cinema that missed one refresh is unavailable.
 MAX_LISTING_AGE = REFRESH_INTERVAL + timedelta(minutes=15)
 

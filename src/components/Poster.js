@@ -34,7 +34,12 @@ function DrawnPoster({ movieId }) {
   const gradientId = useId();
 
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 100 150">
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 100 150"
+      style={StyleSheet.absoluteFill}
+    >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={0.65}>
           <Stop offset={0} stopColor={sky[0]} />
@@ -55,9 +60,9 @@ function DrawnPoster({ movieId }) {
 }
 
 /** A film's poster over a drawn one, which shows while it loads, or if it is missing or fails. */
-export default function Poster({ movieId, title, url, width }) {
+export default function Poster({ movieId, title, url, style }) {
   return (
-    <View aria-hidden style={[styles.poster, { width, height: width * 1.5 }]}>
+    <View aria-hidden style={[styles.poster, style]}>
       <DrawnPoster movieId={movieId} />
       <Text
         color="onHeader"
@@ -75,7 +80,11 @@ export default function Poster({ movieId, title, url, width }) {
 }
 
 const styles = StyleSheet.create({
-  poster: { overflow: "hidden", borderRadius: spacing.small },
+  poster: {
+    aspectRatio: 2 / 3,
+    overflow: "hidden",
+    borderRadius: spacing.small,
+  },
   title: {
     position: "absolute",
     right: 6,

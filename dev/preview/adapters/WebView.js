@@ -22,7 +22,7 @@ export default function WebView({ url, onProgress, onError }) {
       testID="web-view"
       icon="web"
       title="On a phone, the article loads here"
-      text={url}
+      text={new URL(url).hostname}
     />
   );
 }

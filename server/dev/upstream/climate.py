@@ -23,14 +23,15 @@ def compute_conditions(position: Position, local_time: datetime) -> Conditions:
     # 1 in mid-January and -1 in mid-July.
     season = cos(2 * pi * (local_time.timetuple().tm_yday - 15) / 365)
     # Fronts travel north, are rare in the desert and reach further in winter.
-    front = 0.7 * sin(day_number * 1.15 + latitude / 9 + 2.4) + 0.3 * sin(day_number * 3.7)
+    front = 0.7 * sin(day_number * 1.15 + latitude / 9 - 0.2) + 0.3 * sin(day_number * 3.7)
     climate_wetness = _clamp((latitude - 38 - 4 * season) / 16, -0.8, 0.3)
     cloud_cover = _clamp(0.45 + climate_wetness + 0.5 * front, 0, 1.2)
     rain_mm = round(max(0, cloud_cover - 0.72) * 2.4, 1)
 
     mean_c = 19 - 0.36 * max(0, latitude - 20) + season * (6.5 - abs(latitude - 35) / 7)
     amplitude_c = (7.5 - abs(latitude - 33) / 6) * (1 - 0.55 * cloud_cover)
-    temp_c = mean_c + 1.5 + sin(position.lng * 5) + amplitude_c * _compute_daily_cycle(local_time)
+    mean_c += 1.5 + sin(position.lng * 5) + 1.4 * sin(day_number * 0.8 + latitude)
+    temp_c = mean_c + amplitude_c * _compute_daily_cycle(local_time)
     wind_kmh = 7 + 0.8 * max(0, latitude - 38) + 9 * cloud_cover
     wind_kmh += 4 * _compute_daily_cycle(local_time)
     return Conditions(

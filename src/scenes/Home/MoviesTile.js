@@ -8,9 +8,8 @@ import SourceCard from "~/containers/SourceCard";
 import useNumberFormat from "~/hooks/useNumberFormat";
 import { spacing } from "~/theme";
 
-// A cinema further away than this is not an evening out.
+// Beyond this distance the tile names the nearest cinema instead of showing its films.
 const MAX_DISTANCE_KM = 50;
-const POSTER_WIDTH = 88;
 
 function Posters({ movies }) {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ function Posters({ movies }) {
           movieId={id}
           title={title}
           url={posterUrl}
-          width={POSTER_WIDTH}
+          style={styles.poster}
         />
       ))}
     </View>
@@ -70,11 +69,10 @@ export default function MoviesTile({ response: { data, source } }) {
 }
 
 const styles = StyleSheet.create({
-  // The row runs to the card's edge, where a cut poster suggests that there are more.
   posters: {
     flexDirection: "row",
+    alignItems: "flex-start",
     gap: spacing.small,
-    overflow: "hidden",
-    marginRight: -spacing.medium,
   },
+  poster: { flex: 1, maxWidth: 128 },
 });

@@ -28,7 +28,7 @@ export default function CitySelector({ cities, city, onChange }) {
     <>
       <Button
         testID="movies-city"
-        mode={city ? "tonal" : "text"}
+        mode={city ? "outlined" : "text"}
         isCompact
         icon="map-marker-outline"
         label={city?.name ?? t("movies.chooseCity")}

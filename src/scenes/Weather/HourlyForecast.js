@@ -21,7 +21,7 @@ import { buildTemperatureRatio } from "./temperatureRange";
 import useConditionLabel from "./useConditionLabel";
 
 const COLUMN_WIDTH = 54;
-const CHART_HEIGHT = 44;
+const CHART_HEIGHT = 32;
 const DOT_RADIUS = 4;
 
 function TemperatureChart({ hours, columnWidth }) {

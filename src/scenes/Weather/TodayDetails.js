@@ -57,11 +57,8 @@ export default function TodayDetails({ day, current }) {
       <DetailCard
         icon="white-balance-sunny"
         title={t("weather.uvIndex")}
-        value={
-          uvLevel &&
-          `${formatNumber(uvIndex)} · ${t(`weather.uvLevels.${uvLevel.name}`)}`
-        }
-        note={uvLevel && t(`weather.uvAdvice.${uvLevel.tone}`)}
+        value={uvLevel && formatNumber(uvIndex)}
+        note={uvLevel && t(`weather.uvLevels.${uvLevel.name}`)}
         noteColor={uvLevel?.tone}
       />
       <DetailCard
