@@ -53,32 +53,34 @@ test.afterEach(async () => {
 });
 
 test("feed, detail and profile", async ({ page }) => {
-  const [viewer, camila, tomas] = [
+  const [viewer, josefa, benjamin] = [
     await addMember("Inés Soto"),
-    await addMember("Camila R."),
-    await addMember("Tomás V."),
+    await addMember("Josefa M."),
+    await addMember("Benjamín O."),
   ];
-  await addPost(tomas, { text: "@altiro ¿cómo está la línea 4?" });
-  const post = await addPost(camila, {
-    text: "Árbol caído en Simón Bolívar con Holanda. La pista derecha está bloqueada.",
-    mediaIds: await uploadPhotos(page, camila, [130, 215]),
+  await addPost(benjamin, { text: "@altiro ¿cómo está la línea 4?" });
+  const post = await addPost(josefa, {
+    text: "Cerraron el sendero del cerro por barro. Mejor no suban hoy.",
+    mediaIds: await uploadPhotos(page, josefa, [130, 215]),
   });
-  for (const member of [viewer, tomas]) {
+  for (const member of [viewer, benjamin]) {
     await member.callApi("PUT", `/posts/${post.id}/reaction`, {
       kind: "alert",
     });
   }
   for (const [member, text] of [
-    [tomas, "Pasé recién y ya llegó el municipio con la motosierra."],
+    [benjamin, "Pasé recién y el guardaparques dice que abren mañana."],
     [viewer, "¡Gracias por avisar!"],
   ]) {
     await member.callApi("POST", `/posts/${post.id}/replies`, { text });
   }
   await openCommunity(page, { member: viewer, position: POSITIONS.nunoa });
   await expect(page.getByTestId("toast")).toHaveCount(0);
+  await expect(page.getByTestId("assistant-reply").first()).toBeAttached();
   await captureScreen(page, "community-feed");
+  await captureScreen(page, "community-feed-full", { height: 2000 });
 
-  await addPost(tomas, { text: "Semáforo apagado en Irarrázaval." });
+  await addPost(benjamin, { text: "Semáforo apagado en Irarrázaval." });
   await expect(page.getByTestId("feed-new-posts")).toBeVisible();
   await captureScreen(page, "community-new-posts");
 

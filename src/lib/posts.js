@@ -10,12 +10,12 @@ const MAX_DISPLAYED_COUNT = 999;
 const EXCERPT_LENGTH = 280;
 const EXCERPT_LINE_COUNT = 6;
 // The first group rules out an email address, and the lookahead a longer name or a domain.
-const MENTION_PATTERN = /(^|[^\w@])(@altiro)(?!\w|\.\w)/i;
+const MENTION_PATTERN = /(^|[^\p{L}\p{N}_@])(@altiro)(?!\.?[\p{L}\p{N}_])/iu;
 const PARTIAL_MENTION_PATTERN = /(^|\s)(@[a-z]{0,5})$/i;
 
 /** Returns `text` as the server stores it. */
 export function normalizeText(text) {
-  return text.replace(/\r\n/g, "\n").trim();
+  return text.replace(/\r\n?/g, "\n").trim();
 }
 
 /** Counts code points, as the server does: `length` counts most emoji twice. */
@@ -33,7 +33,7 @@ export function getExcerpt(text) {
   return characters
     .slice(0, EXCERPT_LENGTH)
     .join("")
-    .replace(/\s+\S{0,30}$/, "");
+    .replace(/[\s.,;:]*\s\S{0,30}$/, "");
 }
 
 /** Returns `text` in parts. Those at odd indexes are mentions of the assistant. */

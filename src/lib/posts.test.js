@@ -51,7 +51,7 @@ test("caps a count at 999+", () => {
 
 test("cuts a long text between words", () => {
   expect(getExcerpt("vecinos, ".repeat(55))).toBe(
-    "vecinos, ".repeat(31).trim(),
+    `${"vecinos, ".repeat(30)}vecinos`,
   );
 });
 

@@ -59,7 +59,7 @@ export function buildProfileOptions(id) {
 export function buildPostOptions(id) {
   return {
     queryKey: ["/posts/{id}", { id }],
-    queryFn: () => fetchPost(id),
+    queryFn: ({ signal }) => fetchPost(id, signal),
     initialData: () => findFeedPost(id),
     staleTime: 0,
     meta: MEMORY_ONLY,
@@ -67,10 +67,12 @@ export function buildPostOptions(id) {
 }
 
 /** Resolves with null for a post that is gone. */
-async function fetchPost(id) {
+async function fetchPost(id, signal) {
   try {
     const post = await requestById("GET", "/posts/{id}", id);
-    updatePost(id, () => post);
+    if (!signal.aborted) {
+      updatePost(id, () => post);
+    }
     return post;
   } catch (error) {
     if (error.status !== 404) {
@@ -173,8 +175,17 @@ export function refreshQueries(path, key = {}) {
 
 /** Restarts the fetches in flight, whose responses may predate a change and would undo it. */
 export function restartPostFetches() {
-  for (const path of ["/posts", "/posts/{id}"]) {
-    queryClient.refetchQueries({ queryKey: [path], fetchStatus: "fetching" });
+  const queries = queryClient.getQueryCache().findAll({
+    fetchStatus: "fetching",
+    predicate: ({ queryKey }) =>
+      ["/posts", "/posts/{id}"].includes(queryKey[0]),
+  });
+  for (const { queryKey } of queries) {
+    const filters = { queryKey, exact: true };
+    // A refetch alone would join a first fetch instead of replacing it.
+    queryClient
+      .cancelQueries(filters)
+      .then(() => queryClient.refetchQueries(filters));
   }
 }
 

@@ -1,6 +1,7 @@
 import { Camera, CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 import { requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { downscaleImage } from "~/photos/downscaleImage";
 import { pickLibraryImages } from "~/photos/pickLibraryImages";
@@ -14,10 +15,17 @@ async function openFile(uri) {
   return file;
 }
 
+/** Android's photo picker needs no permission, and the manifest declares none to request. */
+async function requestLibraryPermission() {
+  return Platform.OS === "android"
+    ? { granted: true }
+    : requestMediaLibraryPermissionsAsync();
+}
+
 export default {
   CameraView,
   requestCameraPermission: () => Camera.requestCameraPermissionsAsync(),
-  requestLibraryPermission: () => requestMediaLibraryPermissionsAsync(),
+  requestLibraryPermission,
   pickLibraryImages,
   downscaleImage: async (uri, maxEdge) =>
     (await downscaleImage(uri, maxEdge)).uri,

@@ -8,6 +8,7 @@ import Text from "~/components/Text";
 import AssistantText from "~/containers/AssistantText";
 import useDateFormat from "~/hooks/useDateFormat";
 import useIsOnline from "~/hooks/useIsOnline";
+import useNow from "~/hooks/useNow";
 import { buildPostOptions } from "~/network/community";
 import { radii, spacing, useTheme, useThemedStyles } from "~/theme";
 
@@ -38,6 +39,11 @@ function PendingAnswer({ postId }) {
 function MentionLimit({ resetsAt }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
+  const now = useNow();
+
+  if (Date.parse(resetsAt) <= now) {
+    return null;
+  }
 
   return (
     <Notice

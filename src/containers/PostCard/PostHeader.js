@@ -49,11 +49,14 @@ export default function PostHeader({ post, onOpenMenu }) {
     formatAge(post.createdAt),
   ]
     .filter(Boolean)
+    // The line breaks between details, not inside one.
+    .map((detail) => detail.replaceAll(" ", "\u00a0"))
     .join(" · ");
 
   return (
     <View style={styles.header}>
-      <Touchable accessibilityRole="button"
+      <Touchable
+        accessibilityRole="button"
         testID="post-author"
         aria-label={`${post.author.displayName}. ${details}. ${t("community.post.expiresIn", { timeLeft })}`}
         accessibilityHint={t("community.post.profileHint")}

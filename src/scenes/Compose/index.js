@@ -12,7 +12,7 @@ import useIsOnline from "~/hooks/useIsOnline";
 import useRequireMember from "~/hooks/useRequireMember";
 import { countCharacters, MAX_POST_LENGTH } from "~/lib/posts";
 import { clearPostDraft, useDraftsStore } from "~/stores/drafts";
-import { spacing } from "~/theme";
+import { spacing, useTheme } from "~/theme";
 
 import DraftEditor from "./DraftEditor";
 import DraftPhotos from "./DraftPhotos";
@@ -22,6 +22,7 @@ import usePublishing from "./usePublishing";
 export default function Compose() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const theme = useTheme();
   const requireMember = useRequireMember();
   const isOnline = useIsOnline();
   const draft = useDraftsStore((state) => state.post);
@@ -54,7 +55,8 @@ export default function Compose() {
         <Button
           testID="compose-submit"
           isCompact
-          mode="outlined"
+          // The light header has the primary colour, which would hide a filled button.
+          mode={theme.dark ? "filled" : "outlined"}
           label={t("community.compose.submit")}
           disabled={!isOnline || isLocating}
           isLoading={publishing.isPending}

@@ -33,7 +33,7 @@ export default {
     expiresIn: "Disappears in {{timeLeft}}",
     openHint: "Opens the post and its replies",
     profileHint: "Opens the profile",
-    readMore: "Read more",
+    readMore: "Read\u00a0more",
     options: "More options",
     gone: {
       title: "This post is gone",
@@ -46,7 +46,7 @@ export default {
     badge: "Assistant",
     pending: "Altiro's answer is on its way…",
     limit:
-      "You've used today's 20 mentions, so Altiro won't answer this post. They reset: {{resetTime}}.",
+      "You've used today's 20 mentions, so Altiro won't answer this post. They reset on {{resetTime}}.",
   },
   replies: {
     none: "Replies",

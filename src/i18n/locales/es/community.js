@@ -33,7 +33,7 @@ export default {
     expiresIn: "Desaparece en {{timeLeft}}",
     openHint: "Abre la publicación y sus respuestas",
     profileHint: "Abre el perfil",
-    readMore: "Ver más",
+    readMore: "Ver\u00a0más",
     options: "Más opciones",
     gone: {
       title: "Esta publicación ya no está",
@@ -46,7 +46,7 @@ export default {
     badge: "Asistente",
     pending: "Altiro está buscando la respuesta…",
     limit:
-      "Ya usaste tus 20 menciones de hoy, así que Altiro no responderá esta publicación. Se renuevan: {{resetTime}}.",
+      "Ya usaste tus 20 menciones de hoy, así que Altiro no responderá esta publicación. Se renuevan el {{resetTime}}.",
   },
   replies: {
     none: "Respuestas",
