@@ -7,8 +7,9 @@ import { radii, useTheme } from "~/theme";
 
 import PositionMarker from "./PositionMarker";
 
-const POINTS_PER_MAGNITUDE = 4;
-const MIN_PIN_MAGNITUDE = 2.5;
+const POINTS_PER_MAGNITUDE = 3.2;
+const MIN_PIN_SIZE = 9;
+const MIN_HALO_SIZE = 24;
 
 /** Fills its parent. Render it only when `getAdapters().maps.isAvailable`. */
 export default function EarthquakeMap({
@@ -47,15 +48,17 @@ export default function EarthquakeMap({
 function Pin({ magnitude, isSelected }) {
   const { colors } = useTheme();
   const color = colors.tones[getMagnitudeTone(magnitude)].text;
-  const size =
-    (Math.max(magnitude, MIN_PIN_MAGNITUDE) - 0.2) * POINTS_PER_MAGNITUDE;
-  const haloSize = isSelected ? size * 1.6 + 20 : size * 1.9;
+  const size = Math.max(magnitude * POINTS_PER_MAGNITUDE, MIN_PIN_SIZE);
+  const haloSize = Math.max(size * 2, isSelected ? 36 : MIN_HALO_SIZE);
+  // Small events are many, so their halo is only a transparent touch area.
+  const hasHalo = isSelected || magnitude >= 4;
 
   return (
     <View
       style={[
         styles.halo,
-        { width: haloSize, height: haloSize, backgroundColor: `${color}33` },
+        { width: haloSize, height: haloSize },
+        hasHalo && { backgroundColor: `${color}2b` },
         isSelected && { borderWidth: 2, borderColor: color },
       ]}
     >

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { geoPath } from "d3-geo";
+import { geoGraticule, geoPath } from "d3-geo";
 import { memo } from "react";
 import { feature } from "topojson-client";
 import atlas from "world-atlas/countries-10m.json";
@@ -9,10 +9,10 @@ import { fontFamilies, useTheme } from "~/theme";
 import { darkMapColors, lightMapColors } from "~/theme/mapColors";
 
 const NEIGHBOUR_NAMES = "Argentina Bolivia Brazil Paraguay Peru Uruguay";
-const EARTH_RADIUS_KM = 6371;
-const INHABITANTS_PER_SQUARE_KM = 7000;
+const GRID_STEP_DEGREES = 0.01;
 const LABEL_CLEARANCE = { x: 92, y: 40 };
-const MIN_SCALE_OF_TOWNS = 20_000;
+const REGION_SCALE = 2500;
+const CITY_SCALE = 50_000;
 
 function getCountries(names) {
   const geometries = atlas.objects.countries.geometries.filter((geometry) =>
@@ -24,40 +24,37 @@ function getCountries(names) {
 const chile = getCountries("Chile");
 const neighbours = getCountries(NEIGHBOUR_NAMES);
 
-/** Returns the communes in view, largest first, with the radius of their built-up area. */
-function projectTowns(communes, projection, { width, height }) {
-  const pixelsPerKm = projection.scale() / EARTH_RADIUS_KM;
-  return communes
-    .map(({ name, lat, lng, population }) => {
-      const [x, y] = projection([lng, lat]);
-      const radiusKm = Math.sqrt(
-        population / INHABITANTS_PER_SQUARE_KM / Math.PI,
-      );
-      return { name, x, y, radius: radiusKm * pixelsPerKm };
-    })
-    .filter(
-      ({ x, y, radius }) =>
-        x > -radius && x < width + radius && y > -radius && y < height + radius,
-    )
-    .sort((a, b) => b.radius - a.radius);
-}
-
-function dropOverlappingLabels(towns) {
+/** Returns the names in view, largest commune first, without those that would overlap. */
+function placeLabels(communes, projection, { width, height }) {
   const labels = [];
-  for (const town of towns) {
+  for (const commune of communes.toSorted(
+    (a, b) => b.population - a.population,
+  )) {
+    const [x, y] = projection([commune.lng, commune.lat]);
+    const isInView = x > 0 && x < width && y > 0 && y < height;
     const isOverlapping = labels.some(
-      ({ x, y }) =>
-        Math.abs(x - town.x) < LABEL_CLEARANCE.x &&
-        Math.abs(y - town.y) < LABEL_CLEARANCE.y,
+      (label) =>
+        Math.abs(label.x - x) < LABEL_CLEARANCE.x &&
+        Math.abs(label.y - y) < LABEL_CLEARANCE.y,
     );
-    if (!isOverlapping) {
-      labels.push(town);
+    if (isInView && !isOverlapping) {
+      labels.push({ name: commune.name, x, y });
     }
   }
   return labels;
 }
 
-/** Stands in for map tiles: Natural Earth's borders, and the communes as towns. */
+function buildGrid(projection, { width, height }) {
+  return geoGraticule()
+    .extent([projection.invert([0, height]), projection.invert([width, 0])])
+    .step([GRID_STEP_DEGREES, GRID_STEP_DEGREES])();
+}
+
+function isRegionalCapital({ code }) {
+  return code.endsWith("101");
+}
+
+/** Stands in for map tiles: Natural Earth's borders, commune names, and a grid of about 1 km. */
 export default memo(function BaseLayer({ projection, size }) {
   const { dark, colors } = useTheme();
   const { water, land, border } = dark ? darkMapColors : lightMapColors;
@@ -66,33 +63,38 @@ export default memo(function BaseLayer({ projection, size }) {
     staleTime: Infinity,
   });
   const drawPath = geoPath(projection).digits(1);
-  const towns = projectTowns(communes, projection, size);
-  const isCityZoom = projection.scale() >= MIN_SCALE_OF_TOWNS;
+  const isCityZoom = projection.scale() >= CITY_SCALE;
+  const labelledCommunes =
+    projection.scale() >= REGION_SCALE
+      ? communes
+      : communes.filter(isRegionalCapital);
 
   return (
     <svg aria-hidden {...size} style={{ background: water }}>
       <g stroke={border} strokeWidth={0.7} strokeLinejoin="round">
-        <path d={drawPath(neighbours)} fill={colors.background} />
+        <path d={drawPath(neighbours)} fill={land} fillOpacity={0.55} />
         <path d={drawPath(chile)} fill={land} />
+        {isCityZoom && (
+          <path
+            d={drawPath(buildGrid(projection, size))}
+            fill="none"
+            opacity={0.45}
+          />
+        )}
       </g>
-      {isCityZoom && (
-        <g fill={border} opacity={0.2}>
-          {towns.map(({ name, x, y, radius }) => (
-            <circle key={name} cx={x} cy={y} r={radius} />
-          ))}
-        </g>
-      )}
       <g
         fill={colors.secondaryText}
         fontFamily={fontFamilies.semibold}
-        fontSize={isCityZoom ? 12 : 10}
+        fontSize={isCityZoom ? 13 : 10}
         textAnchor={isCityZoom ? "middle" : "start"}
       >
-        {dropOverlappingLabels(towns).map(({ name, x, y }) => (
-          <text key={name} x={isCityZoom ? x : x + 14} y={y + 4}>
-            {name}
-          </text>
-        ))}
+        {placeLabels(labelledCommunes, projection, size).map(
+          ({ name, x, y }) => (
+            <text key={name} x={isCityZoom ? x : x + 16} y={y + 4}>
+              {name}
+            </text>
+          ),
+        )}
       </g>
     </svg>
   );

@@ -9,7 +9,7 @@ import { fitRegion } from "~/lib/mapRegion";
 import MapButton from "./MapButton";
 
 const WINDOW_HEIGHT_SHARE = 0.28;
-const FRAMED_EVENT_COUNT = 5;
+const FRAMED_EVENT_COUNT = 3;
 const MIN_REGION_DEGREES = 8;
 
 /** Frames the latest events. It does not pan, so a drag scrolls the list. */

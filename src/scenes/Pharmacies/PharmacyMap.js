@@ -19,7 +19,7 @@ import ClusterMarker from "./ClusterMarker";
 import { clusterPharmacies, getZoomLevel } from "./clusters";
 import PharmacyCard from "./PharmacyCard";
 
-const FRAMED_PHARMACY_COUNT = 12;
+const FRAMED_PHARMACY_COUNT = 6;
 const MIN_INITIAL_DEGREES = 0.03;
 // Small enough to pass the last zoom level that clusters.
 const MIN_CLUSTER_DEGREES = 0.001;

@@ -1,7 +1,7 @@
 import Supercluster from "supercluster";
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 48;
+const CLUSTER_RADIUS = 32;
 const WORLD_BOUNDS = [-180, -85, 180, 85];
 
 /** Returns the zoom level at which `longitudeDelta` degrees fill `width` points. */

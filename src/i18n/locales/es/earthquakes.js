@@ -17,7 +17,7 @@ export default {
     title: "Sin sismos que mostrar",
     all: "La fuente todavía no informa sismos.",
     moderate: "Ninguno de los últimos 50 llegó a magnitud 4,0.",
-    nearby: "Ninguno de los últimos 50 ocurrió a menos de {{radius}} km.",
+    nearby: "Ninguno de los últimos 50 ocurrió a menos de {{radius}}\u00a0km.",
     felt: "Ninguno de los últimos 50 se informó como percibido.",
     action: "Ver todos",
   },
