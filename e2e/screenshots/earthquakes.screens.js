@@ -6,6 +6,7 @@ const { captureScreen } = require("./capture");
 test("earthquakes", async ({ page, publishEarthquake }) => {
   await publishEarthquake(2_000_001, { ageMinutes: 1 });
   await launchApp(page, { position: POSITIONS.nunoa });
+  await expect(page.getByTestId("home-pharmacy")).toBeVisible();
   await page.getByTestId("tab-earthquakes").click();
   await captureScreen(page, "earthquakes");
 

@@ -17,6 +17,7 @@ test("pharmacies", async ({ page }) => {
 
 test("pharmacies without a location", async ({ page }) => {
   await launchApp(page, { city: "Valparaíso" });
+  await expect(page.getByTestId("home-pharmacy")).toBeVisible();
   await page.getByTestId("tab-pharmacies").click();
   await captureScreen(page, "pharmacies-commune");
 
@@ -27,6 +28,7 @@ test("pharmacies without a location", async ({ page }) => {
 
 test("pharmacies of the nearest communes", async ({ page, failSource }) => {
   await launchApp(page, { city: "Santiago" });
+  await expect(page.getByTestId("home-pharmacy")).toBeVisible();
   await page.getByTestId("tab-pharmacies").click();
   await captureScreen(page, "pharmacies-neighbours");
 

@@ -9,7 +9,7 @@ from django.views.decorators.http import require_http_methods
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework import serializers
 
-from dev.upstream.providers.earthquakes import Event, added_events
+from dev.upstream.providers.earthquakes import Event, added_events, build_usgs_id
 from earthquakes.models import Earthquake
 from earthquakes.source import EARTHQUAKES_SOURCE
 from sources.services import refresh_source
@@ -30,7 +30,9 @@ def update_event(request: HttpRequest, event_id: int) -> JsonResponse:
     earthquake_id = f"csn-{event_id}"
     if request.method == "DELETE":
         added_events.pop(event_id, None)
-        Earthquake.objects.filter(aliases__contains=[earthquake_id]).delete()
+        Earthquake.objects.filter(
+            aliases__overlap=[earthquake_id, f"usgs-{build_usgs_id(event_id)}"]
+        ).delete()
     else:
         serializer = EventSerializer(data=underscoreize(json.loads(request.body or "{}")))
         if not serializer.is_valid():

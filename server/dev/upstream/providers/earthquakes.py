@@ -119,9 +119,13 @@ def serve_csn_page(request: HttpRequest, year: int, month: int, day: str) -> Htt
     return HttpResponse(page, content_type="text/html")
 
 
+def build_usgs_id(event_id: int) -> str:
+    return f"us{event_id:08x}"
+
+
 def build_usgs_feature(event: Event) -> dict[str, Any]:
     """Return a solution that differs slightly from CSN's, as a second agency's does."""
-    usgs_id = f"us{event.id:08x}"
+    usgs_id = build_usgs_id(event.id)
     with translation.override("en"):
         place = format_place(event.place)
     return {
