@@ -1,12 +1,11 @@
 import re
 
-from django.utils.translation import get_language, gettext
+from django.utils.translation import gettext, pgettext
 
 # CSN writes `36 km al O de Ollagüe`, and USGS `57 km WSW of Ollagüe, Chile`.
 PLACE_PATTERN = re.compile(
     r"(?P<distance>\d+) km (?:al )?(?P<direction>[NSEOW]{1,3}) (?:de|of) (?P<locality>.+)"
 )
-WEST_INITIALS = {"es": "O", "en": "W"}
 
 
 def format_place(place: str) -> str:
@@ -17,6 +16,6 @@ def format_place(place: str) -> str:
 
     return gettext("%(distance)s km %(direction)s of %(locality)s") % {
         "distance": match["distance"],
-        "direction": re.sub("[OW]", WEST_INITIALS[get_language()], match["direction"]),
+        "direction": re.sub("[OW]", pgettext("initial of west", "W"), match["direction"]),
         "locality": match["locality"].removesuffix(", Chile"),
     }
