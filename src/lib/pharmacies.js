@@ -61,15 +61,3 @@ export function arrangePharmacies(rows, { position, communeCode, now }) {
     ? localPharmacies
     : pharmacies;
 }
-
-/** Returns the link that opens directions in the map app of `platform`. */
-export function buildDirectionsUrl(pharmacy, platform) {
-  const destination = encodeURIComponent(
-    hasCoordinates(pharmacy)
-      ? `${pharmacy.lat},${pharmacy.lng}`
-      : `${pharmacy.address}, ${pharmacy.communeName}, Chile`,
-  );
-  return platform === "ios"
-    ? `https://maps.apple.com/?daddr=${destination}`
-    : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
-}

@@ -6,7 +6,7 @@ import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Touchable from "~/components/Touchable";
 import PharmacySummary from "~/containers/PharmacySummary";
-import { buildDirectionsUrl } from "~/lib/pharmacies";
+import { buildDirectionsUrl } from "~/lib/directions";
 import { spacing } from "~/theme";
 
 export default function PharmacyCard({ pharmacy, style }) {
