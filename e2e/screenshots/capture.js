@@ -16,8 +16,9 @@ async function captureScreen(page, name, { height, isLoading = false } = {}) {
     height: height ?? viewport.height,
   });
   if (!isLoading) {
+    // By role, which skips the screens below the current one.
     await expect(
-      page.getByTestId("skeleton").filter({ visible: true }),
+      page.getByRole("progressbar").and(page.getByTestId("skeleton")),
     ).toHaveCount(0);
   }
   await page.mouse.move(0, 0);

@@ -20,7 +20,11 @@ http_application = RequestLimiter(
     },
 )
 
-# The socket server imports models, which requires the setup above.
+# These import models, which requires the setup above.
+from assistant.understanding.classifier import get_model  # noqa: E402
 from realtime.asgi import socket_application  # noqa: E402
+
+# Trains the assistant's classifier now, so that no request does.
+get_model()
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": socket_application})
