@@ -37,6 +37,7 @@ class AnswerSerializer(serializers.Serializer):
 class SummaryStorySerializer(serializers.Serializer):
     title = serializers.CharField()
     url = serializers.URLField()
+    published_at = serializers.DateTimeField()
     outlet_count = serializers.IntegerField()
 
     def get_fields(self) -> dict[str, serializers.Field]:

@@ -92,6 +92,7 @@ def _flatten_story(story: Story) -> dict[str, object]:
         "title": lead.title,
         "source": lead.source,
         "url": lead.url,
+        "published_at": lead.published_at,
         "outlet_count": story.outlet_count,
     }
 

@@ -9,6 +9,7 @@ def create_daily_summary(*, title="Sistema frontal llega a la zona central", dat
         "title": title,
         "source": "Cooperativa",
         "url": "https://example.cl/sistema-frontal",
+        "published_at": timezone.now().isoformat(),
         "outlet_count": 3,
     }
     for language, _name in settings.LANGUAGES:

@@ -1,0 +1,6 @@
+async function askQuestion(page, question) {
+  await page.getByTestId("ask-input").fill(question);
+  await page.getByTestId("ask-input").press("Enter");
+}
+
+module.exports = { askQuestion };
