@@ -12,11 +12,13 @@ import AskPanel from "./AskPanel";
 import CityButton from "./CityButton";
 import Tiles from "./Tiles";
 import useHome from "./useHome";
+import useScrollToAnswer from "./useScrollToAnswer";
 
 export default function Home() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: home, dataUpdatedAt, isPending, error, refetch } = useHome();
+  const scrollRef = useScrollToAnswer();
 
   return (
     <TabScreen
@@ -25,7 +27,7 @@ export default function Home() {
       headerContent={<AskBox />}
       updatedAt={dataUpdatedAt}
     >
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent ref={scrollRef} onRefresh={refetch}>
         <AskPanel />
         {home && <Tiles home={home} />}
         {isPending && <Skeleton rowCounts={[2, 1, 1, 1, 2]} />}
