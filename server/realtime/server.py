@@ -4,10 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from channels.db import database_sync_to_async
+from django.db import OperationalError
 from djangorestframework_camel_case.util import underscoreize
 from socketio import AsyncServer
 from socketio.exceptions import ConnectionRefusedError
 
+from accounts.models import Session
 from accounts.services.sessions import find_session
 from realtime import rooms
 from realtime.serializers import AreaSubscriptionSerializer, PostSubscriptionSerializer
@@ -35,9 +37,7 @@ async def authenticate_socket(socket_id: str, environ: dict[str, Any], auth: Any
         raise ConnectionRefusedError("invalid_device_id") from error
 
     if token := auth.get("token"):
-        session = await database_sync_to_async(find_session)(str(token))
-        if session is None:
-            raise ConnectionRefusedError("unauthorized")
+        session = await _get_session(str(token))
         identity_rooms += [
             rooms.build_session_room(session.id),
             rooms.build_user_room(session.user_id),
@@ -45,6 +45,17 @@ async def authenticate_socket(socket_id: str, environ: dict[str, Any], auth: Any
 
     for room in identity_rooms:
         await server.enter_room(socket_id, room)
+
+
+async def _get_session(token: str) -> Session:
+    try:
+        session = await database_sync_to_async(find_session)(token)
+    except OperationalError as error:
+        # An unhandled exception would leave the client waiting for the handshake's reply.
+        raise ConnectionRefusedError("unavailable") from error
+    if session is None:
+        raise ConnectionRefusedError("unauthorized")
+    return session
 
 
 @server.on("area:subscribe")

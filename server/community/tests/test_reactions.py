@@ -2,6 +2,7 @@ import pytest
 
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
+from community.limits import REACTION_LIMIT, consume_hourly_limit
 from community.tests.factories import PostFactory
 from community.tests.helpers import fetch_post, send_reaction
 
@@ -54,3 +55,10 @@ def test_only_the_member_sees_the_reaction_as_their_own(member_client, api_clien
 @pytest.mark.parametrize("kind", ["love", "", None, ["like"]])
 def test_unknown_kind_is_rejected(member_client, post, kind):
     assert send_reaction(member_client, post, kind).status_code == 400
+
+
+def test_reaction_over_the_hourly_limit_is_refused(member, member_client, post):
+    for _ in range(REACTION_LIMIT.max_count):
+        consume_hourly_limit(REACTION_LIMIT, member)
+
+    assert send_reaction(member_client, post, "like").json()["code"] == "reaction_limit"

@@ -1,15 +1,22 @@
 import asyncio
 from contextlib import suppress
+from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
-from django.db import transaction
+from django.db import OperationalError, transaction
+from django.db.backends.utils import CursorWrapper
 from hypothesis import given
 from hypothesis import strategies as st
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
+from accounts.services.sessions import create_session_token
+from accounts.tests.factories import UserFactory
 from core.geo import Position, compute_distance_km
 from realtime.asgi import socket_application
 from realtime.events import Event, RealtimeUnavailableError, publish_events, publish_on_commit
 from realtime.rooms import NEARBY_RADIUS_KM, build_area_room, build_nearby_rooms
+from realtime.server import authenticate_socket
 
 EVENT = Event(name="post:removed", data={}, rooms=["post:1"], excluded_rooms=[])
 
@@ -41,6 +48,16 @@ def test_websocket_is_refused_while_redis_is_unreachable(unreachable_redis):
     asyncio.run(socket_application({"path": "/socket.io/"}, None, messages.put))
 
     assert messages.get_nowait() == {"type": "websocket.close"}
+
+
+def test_handshake_is_refused_while_the_database_is_unreachable(transactional_db):
+    auth = {"deviceId": str(uuid4()), "token": create_session_token(user=UserFactory())}
+
+    with (
+        patch.object(CursorWrapper, "execute", side_effect=OperationalError),
+        pytest.raises(SocketRefusedError, match="unavailable"),
+    ):
+        asyncio.run(authenticate_socket("socket", {}, auth))
 
 
 @given(st.floats(-56, -17), st.floats(-76, -66), st.floats(-0.23, 0.23), st.floats(-0.41, 0.41))
