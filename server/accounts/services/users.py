@@ -53,12 +53,13 @@ def suspend_user(*, user: User) -> None:
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Erase the profile and sign `user` out. `purge_deleted_users` removes the rest. Idempotent."""
-    if User.objects.filter(id=user.id, deleted_at=None).update(
-        deleted_at=timezone.now(), email=None, display_name="", avatar=None
-    ):
+    if User.objects.filter(id=user.id, deleted_at=None).update(deleted_at=timezone.now()):
         user.refresh_from_db()
         revoke_sessions(user=user)
         account_deleted.send(User, user=user)
+        # After the receivers: changing a unique column blocks the foreign key checks of other
+        # transactions, which deadlocks if they hold a row that a receiver waits for.
+        User.objects.filter(id=user.id).update(email=None, display_name="", avatar=None)
         delete_photos(photos=Photo.objects.filter(uploader_id=user.id))
 
 
