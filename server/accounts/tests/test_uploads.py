@@ -7,7 +7,7 @@ from accounts import views
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
 from accounts.tests.sign_in import get_error
-from community.tests.requests import run_concurrently
+from community.tests.helpers import run_concurrently
 from photos.models import Photo, PhotoStatus
 from photos.processing import MAX_FILE_BYTES
 from photos.tests.factories import build_image_bytes

@@ -4,22 +4,16 @@ import { getCurrentUser } from "~/stores/session";
 import { useToastStore } from "~/stores/toast";
 import { buildUser, signInAs } from "~/testing/factories/accounts";
 import { installFakePhotos } from "~/testing/photos";
-import { renderWithProviders } from "~/testing/render";
+import { renderOverHome, waitForHome } from "~/testing/renderOverHome";
 import { getApiRequests, stubApiResponse } from "~/testing/server";
 
 import EditProfile from ".";
-
-const mockGoBack = jest.fn();
-jest.mock("@react-navigation/native", () => ({
-  ...jest.requireActual("@react-navigation/native"),
-  useNavigation: () => ({ goBack: mockGoBack }),
-}));
 
 function renderScene(user) {
   signInAs(user);
   installFakePhotos();
   stubApiResponse("/me", ({ body }) => buildUser(body), { method: "PATCH" });
-  renderWithProviders(<EditProfile />);
+  renderOverHome(<EditProfile />);
 }
 
 async function pickPhoto() {
@@ -28,9 +22,8 @@ async function pickPhoto() {
 }
 
 async function saveProfile() {
-  mockGoBack.mockClear();
   fireEvent.press(screen.getByTestId("edit-profile-save"));
-  await waitFor(() => expect(mockGoBack).toHaveBeenCalled());
+  await waitForHome();
   return getApiRequests("/me")[0].body;
 }
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getCurrentUser, setPendingAction } from "~/stores/session";
 import { buildUser } from "~/testing/factories/accounts";
-import { renderWithProviders } from "~/testing/render";
+import { renderOverHome, waitForHome } from "~/testing/renderOverHome";
 import {
   getApiRequests,
   stubApiResponse,
@@ -11,18 +11,12 @@ import {
 
 import SignIn from ".";
 
-const mockGoBack = jest.fn();
-jest.mock("@react-navigation/native", () => ({
-  ...jest.requireActual("@react-navigation/native"),
-  useNavigation: () => ({ goBack: mockGoBack, isFocused: () => true }),
-}));
-
 function stubPost(path, body, status) {
   stubApiResponse(path, body, { method: "POST", status });
 }
 
 function submitEmail(email = "camila@example.com") {
-  renderWithProviders(<SignIn />);
+  renderOverHome(<SignIn />);
   fireEvent.changeText(screen.getByTestId("sign-in-email"), email);
   fireEvent.press(screen.getByTestId("sign-in-send-code"));
 }
@@ -40,10 +34,11 @@ async function enterFirstName(name) {
 }
 
 beforeEach(() => {
-  mockGoBack.mockClear();
   stubPost("/auth/code", null, 204);
   stubPost("/auth/verify", { token: "token", user: buildUser() });
 });
+
+afterEach(() => jest.useRealTimers());
 
 test("sends the email without spaces or capitals", async () => {
   submitEmail(" Camila@Example.com ");
@@ -75,7 +70,7 @@ test("allows a retry after the email could not be sent", async () => {
 test("submits a pasted code by itself", async () => {
   await submitCode("123 456 es tu código de Altiro");
 
-  await waitFor(() => expect(mockGoBack).toHaveBeenCalled());
+  await waitForHome();
 
   expect(getApiRequests("/auth/verify")[0].body.code).toBe("123456");
 });
@@ -106,7 +101,8 @@ test("keeps the code for a retry after a network failure", async () => {
 
   fireEvent.press(retryButton);
 
-  await waitFor(() => expect(mockGoBack).toHaveBeenCalled());
+  await waitForHome();
+  expect(getCurrentUser()).not.toBeNull();
 });
 
 test("offers another code only after the cooldown", async () => {
@@ -117,7 +113,6 @@ test("offers another code only after the cooldown", async () => {
   act(() => jest.advanceTimersByTime(30_000));
 
   expect(screen.getByTestId("sign-in-resend")).toBeEnabled();
-  jest.useRealTimers();
 });
 
 test("a new user stays a guest until they accept the rules", async () => {
