@@ -4,7 +4,7 @@ const { expect, moveAppClock, test } = require("../support/transport");
 
 const { captureScreen } = require("./capture");
 
-const FULL_HEIGHT = 2700;
+const FULL_HEIGHT = 2900;
 
 async function openTransport(page, options) {
   await launchApp(page, { ...options, path: "/transport" });

@@ -30,6 +30,7 @@ MIN_PRICE_CLP = 500
 MAX_PRICE_CLP = 3_000
 # Stations report only when a price changes, so most current prices are over a week old.
 MAX_PRICE_AGE = timedelta(days=30)
+MAX_CLOCK_SKEW = timedelta(days=1)
 MAX_STATION_ID = 2**31 - 1
 
 
@@ -78,8 +79,12 @@ def _parse_station(row: Any, now: datetime) -> ReportedStation:
         # The provider writes a missing street number as 0.
         address=format_title_case(parse_text(row.get("direccion"))).removesuffix(" 0"),
         position=parse_position(row.get("latitud"), row.get("longitud")),
-        prices=[price for price in prices if price and now - price.reported_at <= MAX_PRICE_AGE],
+        prices=[price for price in prices if price and _is_current(price, now)],
     )
+
+
+def _is_current(price: ReportedPrice, now: datetime) -> bool:
+    return now - MAX_PRICE_AGE <= price.reported_at <= now + MAX_CLOCK_SKEW
 
 
 def _parse_price(row: Any) -> ReportedPrice | None:

@@ -40,7 +40,13 @@ def test_self_service_comes_from_the_code_and_not_the_label():
 
 @pytest.mark.parametrize(
     ("reported_at", "expected_count"),
-    [("2026-06-14 09:30:00", 1), ("2026-06-14 09:29:59", 0), (None, 0), ("ayer", 0)],
+    [
+        ("2026-06-14 09:30:00", 1),
+        ("2026-06-14 09:29:59", 0),
+        ("9999-12-31 23:59:59", 0),
+        (None, 0),
+        ("ayer", 0),
+    ],
 )
 def test_price_counts_for_30_days_of_chile_time(reported_at, expected_count):
     assert len(parse_prices(build_price(precio_fecha=reported_at))) == expected_count

@@ -1,16 +1,25 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import Text from "~/components/Text";
 import useCommune from "~/hooks/useCommune";
 import useNumberFormat from "~/hooks/useNumberFormat";
 import { spacing } from "~/theme";
 
+const PRICE_COLUMN_WIDTH = 76;
+
 /** With `isRegional`, the local column holds the region's medians throughout. */
 export default function FuelTable({ rows, isRegional }) {
   const { t } = useTranslation();
   const { formatPesos } = useNumberFormat();
   const commune = useCommune();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [styles.price, { width: PRICE_COLUMN_WIDTH * fontScale }];
+  const priceProps = {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    style: columnStyle,
+  };
   const regionLabel = t("transport.fuel.region");
   const isException = (row) => !isRegional && row.scope === "region";
 
@@ -20,7 +29,7 @@ export default function FuelTable({ rows, isRegional }) {
         <Text variant="caption" color="secondaryText" style={styles.areaName}>
           {isRegional ? regionLabel : commune.name}
         </Text>
-        <Text variant="caption" color="secondaryText" style={styles.price}>
+        <Text variant="caption" color="secondaryText" style={columnStyle}>
           Chile
         </Text>
       </View>
@@ -43,12 +52,14 @@ export default function FuelTable({ rows, isRegional }) {
               {name}
               {isException(row) && "*"}
             </Text>
-            <Text variant="rowTitle" style={styles.price}>
-              {price}
-            </Text>
-            <Text color="secondaryText" style={styles.price}>
-              {nationalPrice}
-            </Text>
+            <View style={styles.prices}>
+              <Text variant="rowTitle" {...priceProps}>
+                {price}
+              </Text>
+              <Text color="secondaryText" {...priceProps}>
+                {nationalPrice}
+              </Text>
+            </View>
           </View>
         );
       })}
@@ -72,5 +83,6 @@ const styles = StyleSheet.create({
   },
   areaName: { flex: 1, textAlign: "right" },
   name: { flexGrow: 1 },
-  price: { minWidth: 76, textAlign: "right" },
+  prices: { maxWidth: "100%", flexDirection: "row", gap: spacing.tiny },
+  price: { flexShrink: 1, textAlign: "right" },
 });

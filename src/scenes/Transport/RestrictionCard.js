@@ -52,7 +52,9 @@ export default function RestrictionCard({ data, source, icon, title, testID }) {
       )}
       {activeDay && (
         <Text variant="caption" color="secondaryText">
-          {t("transport.restriction.rules")} {activeDay.credit}.
+          {t("transport.restriction.rules")}
+          {"\n"}
+          {t("transport.restriction.credit", { credit: activeDay.credit })}
         </Text>
       )}
       <VehicleRow />

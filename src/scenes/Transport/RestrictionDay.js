@@ -58,7 +58,7 @@ export default function RestrictionDay({ day }) {
         <Notice
           testID="restriction-episode"
           role="link"
-          icon="smog"
+          icon="weather-hazy"
           tone={EPISODE_TONES[day.episode.level]}
           title={t(`transport.episodes.${day.episode.level}.title`)}
           text={t(`transport.episodes.${day.episode.level}.text`)}

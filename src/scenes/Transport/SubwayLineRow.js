@@ -55,11 +55,11 @@ function buildStyles({ colors }) {
       flexDirection: "row",
       alignItems: "flex-start",
       gap: spacing.gap,
-      paddingVertical: spacing.small,
+      paddingVertical: spacing.gap,
       borderBottomWidth: 1,
       borderColor: colors.outline,
     },
-    content: { flex: 1, marginTop: -3 },
+    content: { flex: 1, marginVertical: -spacing.tiny, gap: 2 },
     heading: {
       flexDirection: "row",
       flexWrap: "wrap",

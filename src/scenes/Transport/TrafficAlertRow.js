@@ -54,13 +54,13 @@ export default function TrafficAlertRow({ alert, isFirst }) {
             : t("transport.traffic.untitled")}
         </Text>
         <Text variant="caption">{alert.text}</Text>
-        <Text variant="caption" color="secondaryText">
-          {alert.providerName} · {describeAge()}
-        </Text>
+        <View style={styles.footer}>
+          <Text variant="caption" color="secondaryText" style={styles.origin}>
+            {alert.providerName} · {describeAge()}
+          </Text>
+          {alert.url !== "" && <Icon name="open-in-new" size={14} />}
+        </View>
       </View>
-      {alert.url ? (
-        <Icon name="open-in-new" size={16} color="secondaryText" />
-      ) : null}
     </Container>
   );
 }
@@ -75,5 +75,7 @@ function buildStyles({ colors }) {
       borderColor: colors.outline,
     },
     content: { flex: 1, gap: 2 },
+    footer: { flexDirection: "row", alignItems: "center", gap: spacing.tiny },
+    origin: { flexShrink: 1 },
   });
 }

@@ -33,7 +33,8 @@ export default {
     title: "Driving restriction",
     groups: { catalytic: "Green seal", nonCatalytic: "No green seal" },
     rules:
-      "Green seal: only cars registered before Sept 2011. No green seal: every digit inside the Américo Vespucio ring road.",
+      "Green seal: only cars registered before Sept 2011.\nNo green seal: every digit inside the Américo Vespucio ring road.",
+    credit: "Source: {{credit}}",
     ended: "Ended",
     expired: "Connect to see today's restriction.",
     episodesUnavailable:
@@ -50,7 +51,7 @@ export default {
       restricted: "Applies to you",
       restrictedInsideRing: "Applies to you inside the ring",
       possiblyRestricted: "May apply to you",
-      unrestricted: "You can drive",
+      unrestricted: "Doesn't apply",
     },
   },
   episodes: {

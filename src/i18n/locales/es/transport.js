@@ -33,7 +33,8 @@ export default {
     title: "Restricción vehicular",
     groups: { catalytic: "Con sello verde", nonCatalytic: "Sin sello verde" },
     rules:
-      "Con sello verde: solo autos inscritos antes de sept. de 2011. Sin sello verde: todos los dígitos dentro del anillo Américo Vespucio.",
+      "Con sello verde: solo autos inscritos antes de sept. de 2011.\nSin sello verde: todos los dígitos dentro del anillo Américo Vespucio.",
+    credit: "Fuente: {{credit}}",
     ended: "Ya terminó",
     expired: "Conéctate para ver la restricción de hoy.",
     episodesUnavailable:
