@@ -59,6 +59,7 @@ EXPECTED_STATUSES = {
     "PUT /devices/{device}": Statuses(403, 200, 403, 403),
     "DELETE /devices/{device}": Statuses(403, 204, 403, 403),
     "GET /devices/{device}/notifications": Statuses(403, 200, 403, 403),
+    "POST /assistant/ask": Statuses(200, 200, 200, 200),
 }
 
 
@@ -83,6 +84,7 @@ def build_body(route, rows):
         "POST /posts": {"text": "Hola", "commune": "13120"},
         "POST /posts/{post}/replies": {"text": "Hola"},
         "PUT /posts/{post}/reaction": {"kind": "like"},
+        "POST /assistant/ask": {"question": "¿Va a llover?", "commune": "13120"},
         "POST /reports": {"postId": rows.post.id, "reason": "spam"},
         "PUT /devices/{device}": {"commune": "13120", "locale": "es", "prefs": prefs},
     }

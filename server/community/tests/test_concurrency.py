@@ -1,4 +1,5 @@
 from collections import Counter
+from itertools import product
 from uuid import uuid4
 
 import pytest
@@ -109,6 +110,18 @@ def test_simultaneous_account_deletions_leave_exact_counters(member_clients, api
 
     assert count_statuses(responses) == {204: REQUEST_COUNT}
     assert [fetch_post(api_client, post)["reactionCounts"]["like"] for post in posts] == [0, 0, 0]
+
+
+def test_members_who_interacted_can_delete_their_accounts_at_once():
+    posts = PostFactory.create_batch(6)
+    clients = [build_client(post.author) for post in posts]
+    for client, post in product(clients, posts):
+        send_reaction(client, post, "like")
+        send_reply(client, post)
+
+    responses = run_concurrently(lambda client: client.delete("/me"), clients)
+
+    assert count_statuses(responses) == {204: 6}
 
 
 def test_block_outlasts_simultaneous_follows(member, own_clients):

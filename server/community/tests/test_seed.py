@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from accounts.tests.clients import build_client
+from assistant.models import AssistantQuery, QueryState
 from community.models import Post
 from community.tests.helpers import fetch_nearby_ids
 from dev.sample_community.content import POSTS
@@ -36,3 +37,7 @@ def test_moderator_has_a_queue():
     items = client.get("/moderation/reports").json()["results"]
 
     assert [item["reportCount"] for item in items] == [1, 2, 3]
+
+
+def test_mention_is_answered_without_a_worker():
+    assert AssistantQuery.objects.get().state == QueryState.ANSWERED

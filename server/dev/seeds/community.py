@@ -9,12 +9,12 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import Role, User
+from assistant.services.mentions import answer_mention, register_mention
 from communes.catalog import Commune, find_commune_by_name
 from community.models import Follow, Post, PostPhoto, Reaction, Reply, get_expiry_cutoff
 from community.services.posts import hide_post
 from community.services.reactions import recount_reactions
 from community.services.replies import recount_replies
-from community.signals import post_created
 from dev.sample_community import content
 from dev.sample_community.scenes import render_scene
 from moderation.models import Report
@@ -68,8 +68,9 @@ def _create_post(sample: content.SamplePost, members: dict[str, User]) -> None:
         Report.objects.create(post=post, reporter=reader, reason=reason)
     if len(sample.report_reasons) >= AUTO_HIDE_REPORT_COUNT:
         hide_post(post=post)
-    # The assistant answers a sample mention like any other.
-    post_created.send(Post, post=post, language="es")
+    # Answered here, because the query would time out before the assistant's worker has started.
+    if query := register_mention(post=post, language="es"):
+        answer_mention(query_id=query.id)
 
 
 def _add_photos(post: Post, sample: content.SamplePost) -> None:
