@@ -1,5 +1,6 @@
 const { disconnectApi, launchApp, POSITIONS } = require("../support/app");
 const { expect, STRONG_EARTHQUAKE, test } = require("../support/earthquakes");
+const { API_URL } = require("../support/stack");
 
 const { captureScreen } = require("./capture");
 
@@ -45,4 +46,19 @@ test("earthquakes, other states", async ({ page, failSource }) => {
   await page.getByTestId("earthquake-row").first().click();
   await expect(page.getByTestId("offline-banner").last()).toBeVisible();
   await captureScreen(page, "earthquake-detail-offline");
+});
+
+test("earthquake detail, loading and failed", async ({ page }) => {
+  await launchApp(page);
+  await expect(page.getByTestId("home-pharmacy")).toBeVisible();
+  const routePromise = new Promise((resolve) =>
+    page.route(`${API_URL}/earthquakes/*`, resolve),
+  );
+  await page.goto("/earthquakes/csn-0");
+  const route = await routePromise;
+  await captureScreen(page, "earthquake-loading", { isLoading: true });
+
+  await route.abort();
+  await expect(page.getByTestId("load-failure")).toBeVisible();
+  await captureScreen(page, "earthquake-failed");
 });
