@@ -72,7 +72,10 @@ export default memo(function BaseLayer({ projection, size }) {
   return (
     <svg aria-hidden {...size} style={{ background: water }}>
       <g stroke={border} strokeWidth={0.7} strokeLinejoin="round">
-        <path d={drawPath(neighbours)} fill={land} fillOpacity={0.55} />
+        <path
+          d={drawPath(neighbours)}
+          fill={dark ? colors.surface : colors.background}
+        />
         <path d={drawPath(chile)} fill={land} />
         {isCityZoom && (
           <path

@@ -21,9 +21,9 @@ export default {
     local:
       "Estas son las de {{name}}. Con tu ubicación verás las más cercanas y a qué distancia están.",
     noneOnDuty:
-      "{{name}} no tiene farmacias de turno ahora. Te mostramos las de las comunas más cercanas.",
+      "{{name}} no tiene farmacias de turno ahora. Estas son de comunas cercanas.",
     noneOpen:
-      "{{name}} no tiene una farmacia de turno abierta ahora. Agregamos las de las comunas más cercanas.",
+      "{{name}} no tiene una farmacia de turno abierta ahora. Agregamos otras de comunas cercanas.",
   },
   map: {
     cluster: "{{count}} farmacias. Acercar",
