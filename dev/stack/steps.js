@@ -6,7 +6,7 @@ const sirv = require("sirv");
 const { waitForPort } = require("./network");
 
 const WORKERS = [
-  { name: "sources", queues: "sources,default", threadCount: 12 },
+  { name: "sources", queues: "sources,default", threadCount: 16 },
   { name: "earthquake-push", queues: "earthquake_push", threadCount: 2 },
   { name: "push", queues: "push", threadCount: 2 },
   { name: "assistant", queues: "assistant", threadCount: 2 },

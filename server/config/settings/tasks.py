@@ -9,6 +9,11 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # Periodic tasks pick up work that was never enqueued, so a request does not wait for the broker.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_DEFAULT_QUEUE = "default"
+# Push tasks name their queue when they are enqueued, since it depends on the alert's kind.
+CELERY_TASK_ROUTES = {
+    "sources.tasks.*": {"queue": "sources"},
+    "assistant.tasks.reply_to_mention": {"queue": "assistant"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = "America/Santiago"
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
