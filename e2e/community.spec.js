@@ -28,7 +28,7 @@ test("acceptance check 2: a guest who taps the FAB is sent to Sign in", async ({
 test("acceptance check 3: a post with 2 photos and a location tops Nearby", async ({
   page,
 }) => {
-  await createPost(await createMember());
+  const previousPost = await createPost(await createMember());
   const text = buildUniqueText("Árbol caído en la costanera");
   await openCommunity(page, {
     member: await createMember(),
@@ -43,10 +43,12 @@ test("acceptance check 3: a post with 2 photos and a location tops Nearby", asyn
   await page.getByTestId("compose-submit").click();
 
   await expect(page.getByTestId("compose-screen")).toHaveCount(0);
-  const card = page.getByTestId("post-card").first();
-  await expect(card).toContainText(text);
+  const card = getPostCard(page, text);
   await expect(card).toContainText("Punta Arenas");
   await expect(card).toBeInViewport({ ratio: 1 });
+  // FlashList recycles rows, so their order in the DOM is not their order on screen.
+  const previousBox = await getPostCard(page, previousPost.text).boundingBox();
+  expect((await card.boundingBox()).y).toBeLessThan(previousBox.y);
   await expect
     .poll(() =>
       card

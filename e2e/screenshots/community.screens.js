@@ -1,5 +1,6 @@
 const { POSITIONS, disconnectApi } = require("../support/app");
 const {
+  getPostCard,
   openCommunity,
   pickPhotos,
   uploadPhotos,
@@ -46,7 +47,8 @@ function alterFeed(page, getChanges) {
   });
 }
 
-test.afterEach(async () => {
+test.afterEach(async ({ page }) => {
+  await page.unrouteAll({ behavior: "ignoreErrors" });
   for (const member of members.splice(0)) {
     await member.callApi("DELETE", "/me");
   }
@@ -58,7 +60,9 @@ test("feed, detail and profile", async ({ page }) => {
     await addMember("Josefa M."),
     await addMember("Benjamín O."),
   ];
-  await addPost(benjamin, { text: "@altiro ¿cómo está la línea 4?" });
+  const question = await addPost(benjamin, {
+    text: "@altiro ¿funciona bien la línea 1?",
+  });
   const post = await addPost(josefa, {
     text: "Cerraron el sendero del cerro por barro. Mejor no suban hoy.",
     mediaIds: await uploadPhotos(page, josefa, [130, 215]),
@@ -76,7 +80,9 @@ test("feed, detail and profile", async ({ page }) => {
   }
   await openCommunity(page, { member: viewer, position: POSITIONS.nunoa });
   await expect(page.getByTestId("toast")).toHaveCount(0);
-  await expect(page.getByTestId("assistant-reply").first()).toBeAttached();
+  await expect(
+    getPostCard(page, question.text).getByTestId("assistant-reply"),
+  ).toBeAttached();
   await captureScreen(page, "community-feed");
   await captureScreen(page, "community-feed-full", { height: 2000 });
 
@@ -84,22 +90,23 @@ test("feed, detail and profile", async ({ page }) => {
   await expect(page.getByTestId("feed-new-posts")).toBeVisible();
   await captureScreen(page, "community-new-posts");
 
-  await page.getByTestId("post-menu").first().click();
+  const card = getPostCard(page, post.text);
+  await card.getByTestId("post-menu").click();
   await captureScreen(page, "community-menu");
   await page.getByTestId("menu-report").click();
   await page.getByTestId("report-reason-spam").click();
   await captureScreen(page, "community-report");
   await page.getByTestId("sheet-close").click();
 
-  await page.getByTestId("post-photo").first().click();
+  await card.getByTestId("post-photo").first().click();
   await captureScreen(page, "photo-viewer");
   await page.getByTestId("viewer-screen").getByTestId("header-back").click();
 
-  await page.getByTestId("post-open").nth(1).click();
+  await getPostCard(page, question.text).getByTestId("post-open").click();
   await captureScreen(page, "post-detail-assistant");
   const detail = page.getByTestId("post-screen");
   await detail.getByTestId("header-back").click();
-  await page.getByTestId("post-open").first().click();
+  await card.getByTestId("post-open").click();
   await captureScreen(page, "post-detail");
   await page.getByTestId("reply-text").fill(LONG_TEXT.slice(0, 310));
   await captureScreen(page, "post-detail-reply-too-long");
@@ -165,7 +172,9 @@ test("empty, loading, failed and offline", async ({ page }) => {
 
 test("compose", async ({ page }) => {
   const member = await addMember("Inés Soto");
-  await addPost(member, { text: "Feria libre en la plaza hasta las dos." });
+  const post = await addPost(member, {
+    text: "Feria libre en la plaza hasta las dos.",
+  });
   await openCommunity(page, { member, position: POSITIONS.nunoa });
   await expect(page.getByTestId("toast")).toHaveCount(0);
   await page.getByTestId("compose-fab").click();
@@ -197,7 +206,7 @@ test("compose", async ({ page }) => {
   await page.getByTestId("compose-screen").getByTestId("header-back").click();
   await expect(page.getByTestId("toast")).toHaveCount(0);
   await captureScreen(page, "community-offline");
-  await page.getByTestId("post-open").first().click();
+  await getPostCard(page, post.text).getByTestId("post-open").click();
   await captureScreen(page, "post-detail-offline");
   await page.getByTestId("post-delete").click();
   await captureScreen(page, "post-delete");
