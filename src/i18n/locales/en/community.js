@@ -11,7 +11,7 @@ export default {
     loadMore: "Load more",
     emptyNearby: {
       title: "All quiet around here",
-      text: "Nobody has posted within 25 km in the last 24 hours.",
+      text: "Nobody has posted within 25\u00a0km in the last 24 hours.",
       action: "Say what's happening",
     },
     emptyFollowing: {
@@ -63,7 +63,7 @@ export default {
     title: "New post",
     label: "Your post",
     placeholder: "What's happening near you?",
-    audience: "Visible for 24 hours, within 25 km",
+    audience: "Visible for 24 hours, within 25\u00a0km",
     submit: "Post",
     published: "Posted. It will be visible for 24 hours.",
     publishedElsewhere: "Posted in {{place}}, outside the area you're viewing.",
@@ -79,7 +79,7 @@ export default {
     mentionHint: "Altiro will reply to your post with public data.",
     location: "Add my location",
     locationOff: "Only the commune and a rough distance are shown",
-    locationOn: "{{place}} · rounded to 1 km",
+    locationOn: "{{place}} · rounded to 1\u00a0km",
     locating: "Finding your location…",
     locationFailures: {
       denied:

@@ -11,7 +11,7 @@ export default {
     loadMore: "Cargar más",
     emptyNearby: {
       title: "Todo tranquilo por aquí",
-      text: "Nadie ha publicado a menos de 25 km en las últimas 24 horas.",
+      text: "Nadie ha publicado a menos de 25\u00a0km en las últimas 24 horas.",
       action: "Cuenta qué está pasando",
     },
     emptyFollowing: {
@@ -60,10 +60,10 @@ export default {
     signIn: "Inicia sesión para responder",
   },
   compose: {
-    title: "Nueva publicación",
-    label: "Tu publicación",
+    title: "Publicación",
+    label: "Texto de la publicación",
     placeholder: "¿Qué está pasando cerca de ti?",
-    audience: "Visible por 24 horas, a 25 km a la redonda",
+    audience: "Visible 24 horas, hasta a 25\u00a0km",
     submit: "Publicar",
     published: "Publicado. Estará visible por 24 horas.",
     publishedElsewhere:
@@ -80,7 +80,7 @@ export default {
     mentionHint: "Altiro responderá en tu publicación con datos públicos.",
     location: "Agregar mi ubicación",
     locationOff: "Se muestra solo la comuna y una distancia aproximada",
-    locationOn: "{{place}} · aproximada a 1 km",
+    locationOn: "{{place}} · aproximada a 1\u00a0km",
     locating: "Buscando tu ubicación…",
     locationFailures: {
       denied:
