@@ -8,7 +8,11 @@ const LABELS = { es: "Datos de ejemplo", en: "Sample data" };
 export default function SampleDataLabel() {
   const { i18n } = useTranslation();
 
-  return <Text style={styles.label}>{LABELS[i18n.language]}</Text>;
+  return (
+    <Text allowFontScaling={false} style={styles.label}>
+      {LABELS[i18n.language]}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import App from "~/app";
 import { getPorts } from "../ports";
 
 import adapters from "./adapters";
+import emulateFontScale from "./emulateFontScale";
 import SampleDataLabel from "./SampleDataLabel";
 import shiftClock from "./shiftClock";
 
@@ -31,6 +32,10 @@ async function loadConfig() {
   const config = JSON.parse(localStorage.previewConfig ?? "{}");
   shiftClock(config.clockOffsetMs ?? 0);
   return config;
+}
+
+if (localStorage.fontScale) {
+  emulateFontScale(Number(localStorage.fontScale));
 }
 
 const configPromise = loadConfig();

@@ -19,7 +19,7 @@ test("earthquakes", async ({ page, publishEarthquake }) => {
 
   await page.getByTestId("earthquake-safety").click();
   await captureScreen(page, "safety");
-  await captureScreen(page, "safety-full", { height: 1800 });
+  await captureScreen(page, "safety-full", { isFullHeight: true });
 });
 
 test("earthquakes, pinned on Home", async ({ page, publishEarthquake }) => {

@@ -6,7 +6,7 @@ const { captureScreen } = require("./capture");
 test("finance", async ({ page }) => {
   await launchApp(page, { path: "/explore/finance" });
   await page.getByTestId("converter-amount").fill("3,5");
-  await captureScreen(page, "finance", { height: 1200 });
+  await captureScreen(page, "finance", { isFullHeight: true });
 
   await page.getByTestId("converter-amount").fill("1.2.3");
   await captureScreen(page, "finance-invalid-amount");
@@ -23,5 +23,5 @@ test("finance while its source is unavailable", async ({
 
   await page.goto("/sources");
   await expect(page.getByTestId("sources-screen")).toBeVisible();
-  await captureScreen(page, "sources", { height: 2400 });
+  await captureScreen(page, "sources", { isFullHeight: true });
 });

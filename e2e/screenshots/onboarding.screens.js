@@ -34,7 +34,7 @@ test("account", async ({ page }) => {
 test("home", async ({ page }) => {
   await launchApp(page);
   await captureScreen(page, "home");
-  await captureScreen(page, "home-full", { height: 2000 });
+  await captureScreen(page, "home-full", { isFullHeight: true });
 
   await disconnectApi(page);
   await page.getByTestId("header-account").click();

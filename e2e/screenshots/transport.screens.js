@@ -4,8 +4,6 @@ const { expect, moveAppClock, test } = require("../support/transport");
 
 const { captureScreen } = require("./capture");
 
-const FULL_HEIGHT = 2900;
-
 async function openTransport(page, options) {
   await launchApp(page, { ...options, path: "/transport" });
   await expect(page.getByTestId("transport-fuel")).toBeVisible();
@@ -14,7 +12,7 @@ async function openTransport(page, options) {
 test("transport", async ({ page }) => {
   await openTransport(page, { position: POSITIONS.nunoa });
   await captureScreen(page, "transport");
-  await captureScreen(page, "transport-full", { height: FULL_HEIGHT });
+  await captureScreen(page, "transport-full", { isFullHeight: true });
 
   await moveAppClock(page, "2026-07-14T23:30:00-04:00");
   await expect(page.getByTestId("transport-fuel")).toBeVisible();
@@ -43,7 +41,7 @@ test("disruptions and a saved vehicle", async ({ page, transport }) => {
   await captureScreen(page, "transport-vehicle");
 
   await page.getByTestId("vehicle-save").click();
-  await captureScreen(page, "transport-disrupted", { height: FULL_HEIGHT });
+  await captureScreen(page, "transport-disrupted", { isFullHeight: true });
 });
 
 test("outside Santiago", async ({ page }) => {
@@ -57,7 +55,7 @@ test("unavailable sources", async ({ page, failSource }) => {
   await failSource("fuel", ["cne"]);
   await failSource("traffic", ["red_movilidad"]);
   await openTransport(page);
-  await captureScreen(page, "transport-unavailable", { height: FULL_HEIGHT });
+  await captureScreen(page, "transport-unavailable", { isFullHeight: true });
 });
 
 test("offline", async ({ page }) => {
@@ -66,7 +64,7 @@ test("offline", async ({ page }) => {
   await disconnectApi(page);
   await page.getByTestId("tab-transport").click();
   await expect(page.getByTestId("transport-traffic-failure")).toBeVisible();
-  await captureScreen(page, "transport-offline", { height: 1400 });
+  await captureScreen(page, "transport-offline", { isFullHeight: true });
 });
 
 test("loading and failure", async ({ page }) => {

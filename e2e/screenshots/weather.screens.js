@@ -7,11 +7,11 @@ const { captureScreen } = require("./capture");
 test("weather", async ({ page, forceAlert }) => {
   await forceAlert("13120", "rain", 1);
   await launchApp(page);
-  await captureScreen(page, "weather-home", { height: 2200 });
+  await captureScreen(page, "weather-home", { isFullHeight: true });
 
   await page.getByTestId("home-weather").click();
   await captureScreen(page, "weather");
-  await captureScreen(page, "weather-full", { height: 1400 });
+  await captureScreen(page, "weather-full", { isFullHeight: true });
 });
 
 test("weather in a storm", async ({ page, forceAlert }) => {
@@ -70,7 +70,7 @@ test("movies", async ({ page }) => {
   await launchApp(page);
   await page.getByTestId("home-movies").click();
   await captureScreen(page, "movies");
-  await captureScreen(page, "movies-full", { height: 1800 });
+  await captureScreen(page, "movies-full", { isFullHeight: true });
 
   await page.getByTestId("movies-city").click();
   await captureScreen(page, "movies-cities");
