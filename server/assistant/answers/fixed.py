@@ -61,4 +61,5 @@ def answer_unsupported(question: Question) -> Section:
         opening = _("I cannot give medical advice; Salud Responde can, at 600 360 7777.")
     else:
         opening = _("I cannot answer that with the data I have.")
-    return Section([opening, offer])
+    # An emergency that the assistant did not recognize also ends here.
+    return Section([opening, offer, _("In an emergency, call 131, 132 or 133.")])

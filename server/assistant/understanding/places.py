@@ -19,6 +19,7 @@ from communes.catalog import Commune, get_communes
 
 MAX_NAME_TOKEN_COUNT = 5
 MIN_MISSPELLED_LENGTH = 4
+MIN_EDITED_NAME_LENGTH = 6
 PLACE_PREPOSITIONS = {"en", "de", "para", "por", "a", "in", "at", "near", "for", "around", "comuna"}
 # "Clima Coronel" names a commune as clearly as "clima en Coronel".
 PLACE_SUBJECTS = {"clima", "tiempo", "turno", "farmacia", "farmacias", "cartelera", "weather"}
@@ -95,7 +96,13 @@ def _find_misspelled_name(tokens: list[str], is_after_preposition: bool) -> str 
         scorer=OSA.distance,
         score_cutoff=max_distance if len(tokens) == 1 else min(max_distance, 1),
     )
-    return names[match[0]] if match else None
+    if match is None:
+        return None
+    sound, distance, _index = match
+    name = names[sound]
+    # One edit turns "arriba" into Arica, and "cocina" into Colina.
+    is_distinctive = len(sound) >= MIN_EDITED_NAME_LENGTH and name not in _get_names("ambiguous")
+    return name if distance == 0 or is_distinctive else None
 
 
 def _is_used_as_place(name: str, previous_token: str, is_capitalized: bool) -> bool:

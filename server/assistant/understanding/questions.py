@@ -13,7 +13,9 @@ from communes.catalog import Commune
 # "@altiro" in any letter case, but not as part of an email address or of a longer handle.
 HANDLE_PATTERN = re.compile(r"(?<![\w@])@altiro(?!\w|\.\w)", re.IGNORECASE)
 CLAUSE_BOUNDARY_PATTERN = re.compile(
-    r"[¿?!;\n+&]|[.,](?![0-9])|\b(?:y(?! canto)|and|plus|also|adem[aá]s|tambi[eé]n|de paso)\b",
+    r"[¿?!;\n+&]|[.,](?![0-9])|\b(?:y(?! canto)|and|plus|also|adem[aá]s|tambi[eé]n|de paso)\b"
+    # A second question can also start without punctuation.
+    r"|(?=\b(?:c[oó]mo (?:est[aá]|anda)|a cu[aá]nto|what about)\b)",
     re.IGNORECASE,
 )
 # How a question or a request starts, as opposed to a remark such as "perdí la micro".
@@ -64,7 +66,7 @@ def understand_question(question: str) -> Understanding:
 
 
 def _find_intents(text: str) -> list[Intent]:
-    clauses = [clause for clause in CLAUSE_BOUNDARY_PATTERN.split(text) if clause.strip()]
+    clauses = _split_clauses(text)
     scores, *clause_scores = compute_topic_scores([text, *clauses])
     if find_emergency_kinds(text) or _is_likely_emergency(scores):
         return [Intent(Topic.EMERGENCY, text)]
@@ -75,6 +77,15 @@ def _find_intents(text: str) -> list[Intent]:
     # One clear clause outweighs the small talk around it.
     topic = intents[0].topic if intents else _select_topic(text, scores, MIN_CONFIDENCE)
     return [Intent(topic or Topic.UNSUPPORTED, text)]
+
+
+def _split_clauses(text: str) -> list[str]:
+    words = text.split()
+    # A list of keywords, such as "dólar clima", has no boundary between its topics.
+    topics = (find_keyword_topics(prepare_text(word)) for word in words)
+    if all(len(word_topics) == 1 for word_topics in topics):
+        return words
+    return [clause for clause in CLAUSE_BOUNDARY_PATTERN.split(text) if clause.strip()]
 
 
 def _is_likely_emergency(scores: TopicScores) -> bool:
@@ -104,6 +115,8 @@ def _select_clause_topic(clause: str, scores: TopicScores) -> Topic | None:
 
 
 def _is_unsupported_request(prepared_clause: str) -> bool:
+    if prepared_clause.startswith(("quien ", "who ")):
+        return True
     has_subject = find_keyword_topics(prepared_clause) or (
         {"medicine", "symptom"} & set(find_word_classes(prepared_clause))
     )
