@@ -90,5 +90,5 @@ def _filter_earthquakes(
     elif days := question.find_days(is_past=True):
         zone = question.commune.time_zone
         earthquakes = [item for item in earthquakes if item.time.astimezone(zone).date() == days[0]]
-        conditions.append(f"({describe_day(days[0], question.today)})")
+        conditions.append(describe_day(days[0], question.today))
     return earthquakes, conditions

@@ -25,10 +25,10 @@ def answer_pharmacy(question: Question) -> Section:
     section = build_section(
         [
             _describe_pharmacy(pharmacy),
+            _("Its phone is %(phone)s.") % {"phone": shift.phone} if shift.phone else None,
             _("None is listed as open in %(place)s now.") % {"place": question.place_name}
             if is_elsewhere
             else None,
-            _("Its phone is %(phone)s.") % {"phone": shift.phone} if shift.phone else None,
         ],
         state,
     )

@@ -19,10 +19,14 @@ NON_CATALYTIC_WORDS = (
     r"no catalitic\w+|sin (sello|convertidor|catalitico)|non catalytic|no green seal"
 )
 NEXT_DAY_WORDS = "cuando|que dias?|when|(which|what) days?"
+METROPOLITAN_REGION_CODE = "13"
 SEARCHED_DAY_COUNT = 14
 
 
 def answer_restriction(question: Question) -> Section:
+    if question.is_commune_named and question.commune.region_code != METROPOLITAN_REGION_CODE:
+        return Section([_("I only have the driving restriction of Santiago.")])
+
     digit = find_plate_digit(question.text)
     is_non_catalytic = question.has_words(NON_CATALYTIC_WORDS)
     restriction = _select_day(question, digit)

@@ -1,5 +1,6 @@
 from collections.abc import Callable
 from datetime import date
+from itertools import dropwhile, takewhile
 
 from django.utils.text import capfirst
 from django.utils.translation import gettext as _
@@ -8,7 +9,7 @@ from assistant.answers.base import Question, Section, build_section
 from assistant.answers.wording import describe_day
 from assistant.understanding.matching import find_values
 from core.formatting import format_number, format_time
-from weather.forecast import Day
+from weather.forecast import Day, Hour
 from weather.messages import describe_alert, describe_condition, format_temperature
 from weather.responses import get_weather_state
 from weather.selectors import Snapshot, find_snapshot
@@ -18,6 +19,10 @@ DayDescriber = Callable[[Question, Day], str | None]
 LIKELY_RAIN_PERCENT = 50
 POSSIBLE_RAIN_PERCENT = 25
 MAX_SENTENCE_COUNT = 3
+NIGHT_START_HOUR = 20
+NIGHT_END_HOUR = 8
+# WMO codes.
+SNOW_CODES = {*range(70, 80), 85, 86}
 RAIN_WORDS = (
     r"llu\w+|llov\w+|paraguas|chubascos?|precipitaciones|agua|mojar\w*|chispe\w+|garua|milimetros"
     r"|impermeable|ropa|rain\w*|umbrella|showers|wet|dry|drizzle|pour\w*|laundry"
@@ -52,6 +57,9 @@ def _describe_forecast(question: Question, snapshot: Snapshot) -> list[str | Non
     describers = find_values(DESCRIBERS, question.text) or [_describe_outlook]
     if not dates and describers == [_describe_rain] and question.has_words(NEXT_RAIN_WORDS):
         return [_describe_next_rain(question, snapshot)]
+    is_about_tonight = dates in ([], [question.today]) and question.has_words("noche|tonight")
+    if is_about_tonight and describers[0] in (_describe_outlook, _describe_rain):
+        return [_describe_night(question, snapshot)]
     if not dates and question.has_words("semana|week|proximos dias|next days"):
         dates = [day.date for day in snapshot.days]
 
@@ -59,7 +67,9 @@ def _describe_forecast(question: Question, snapshot: Snapshot) -> list[str | Non
     if not days:
         return [_describe_missing_forecast(question, (dates or [question.today])[0])]
     sentences = [describe(question, day) for day in days for describe in describers]
-    is_about_now = dates in ([], [question.today]) and not question.has_words("maxima|minima|noche")
+    is_about_now = dates in ([], [question.today]) and not question.has_words(
+        "maxima|minima|helar|heladas?|frost"
+    )
     if is_about_now and describers[0] is _describe_outlook:
         sentences.insert(0, _describe_current_hour(question, snapshot))
     return sentences
@@ -79,6 +89,33 @@ def _describe_current_hour(question: Question, snapshot: Snapshot) -> str | None
         "place": question.place_name,
         "condition": _format_condition(hour.weather_code),
     }
+
+
+def _describe_night(question: Question, snapshot: Snapshot) -> str | None:
+    """Describe the hours until the next morning, which no single day of the forecast covers."""
+
+    def is_night(hour: Hour) -> bool:
+        local_hour = hour.time.astimezone(question.commune.time_zone).hour
+        return not NIGHT_END_HOUR <= local_hour < NIGHT_START_HOUR
+
+    hours = list(takewhile(is_night, dropwhile(lambda hour: not is_night(hour), snapshot.hours)))
+    temperatures = [hour.temp_c for hour in hours if hour.temp_c is not None]
+    percents = [hour.rain_prob for hour in hours if hour.rain_prob is not None]
+    if not temperatures or not percents:
+        return None
+    return _("Tonight in %(place)s: down to %(low)s, with a %(percent)s%% chance of rain.") % {
+        "place": question.place_name,
+        "low": format_temperature(min(temperatures)),
+        "percent": max(percents),
+    }
+
+
+def _describe_snow(question: Question, day: Day) -> str | None:
+    if day.weather_code is None:
+        return None
+    if day.weather_code in SNOW_CODES:
+        return _("Yes, snow is forecast %(day)s in %(place)s.") % _get_context(question, day)
+    return _("No snow is forecast %(day)s in %(place)s.") % _get_context(question, day)
 
 
 def _describe_outlook(question: Question, day: Day) -> str | None:
@@ -155,6 +192,7 @@ def _format_condition(weather_code: int | None) -> str:
 
 DESCRIBERS: dict[str, DayDescriber] = {
     RAIN_WORDS: _describe_rain,
+    r"niev\w+|nev[aoe]\w*|snow\w*": _describe_snow,
     SUN_WORDS: _describe_sun,
     TEMPERATURE_WORDS: _describe_outlook,
     r"vientos?|vento\w+|rafagas|rachas|wind|windy|gusts": _describe_wind,

@@ -71,6 +71,12 @@ def test_weekend_has_no_restriction(ask):
     )
 
 
+def test_rule_of_santiago_is_not_given_for_another_city(ask):
+    assert ask("restricción en Temuco").startswith(
+        "Solo tengo la restricción vehicular de Santiago."
+    )
+
+
 def test_pollution_episode_warns_of_more_digits(ask):
     Episode.objects.create(date=TODAY, level="emergencia", url="https://airerm.test/episodio")
 

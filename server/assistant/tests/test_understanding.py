@@ -178,11 +178,8 @@ def test_scoring_command_names_the_invalid_line(tmp_path):
         call_command("score_assistant", path)
 
 
-def test_loading_the_project_does_not_import_scikit_learn():
-    script = (
-        "import sys, django; django.setup(); import config.urls, assistant.tasks;"
-        "print('sklearn' in sys.modules)"
-    )
+def test_serving_process_does_not_import_scikit_learn():
+    script = "import sys, config.asgi, config.urls, assistant.tasks;print('sklearn' in sys.modules)"
 
     output = subprocess.check_output([sys.executable, "-c", script], cwd=DATA_DIRECTORY.parents[1])
 

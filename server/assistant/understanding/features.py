@@ -1,14 +1,17 @@
-"""Prepares a text for the classifier, and finds its keywords and word classes."""
+"""Turns a text into the features of the classifier."""
 
 import re
 from functools import cache
-from itertools import combinations
+from itertools import combinations, pairwise
 
 from assistant.topics import Topic
 from assistant.understanding.normalization import correct_spelling
 from assistant.understanding.places import mask_communes
 from assistant.understanding.resources import read_keywords, read_word_classes
 
+CHARACTER_GRAM_LENGTHS = (3, 4, 5)
+KEYWORD_WEIGHT = 0.6
+GROUP_WEIGHT = 0.4
 COMMUNE_PLACEHOLDER = "xx"
 # Line numbers and octane ratings identify a topic. Other numbers do not.
 NEUTRAL_NUMBER_PATTERN = re.compile(r"\b(?!(?:[1-6]|9[357])\b)[0-9][0-9.,]*\b")
@@ -33,11 +36,30 @@ def find_word_classes(prepared_text: str) -> list[str]:
     return _get_word_class_lexicon().find_groups(prepared_text)
 
 
-def find_group_features(prepared_text: str) -> list[str]:
-    """Return each word class in `prepared_text`, and each pair among its classes and topics."""
-    word_classes = find_word_classes(prepared_text)
-    groups = sorted([*word_classes, *find_keyword_topics(prepared_text)])
-    return [*word_classes, *map("+".join, combinations(groups, 2))]
+def extract_features(text: str) -> dict[str, float]:
+    """Return the classifier's input: words, character n-grams, keywords and word classes."""
+    prepared_text = prepare_text(text)
+    words = prepared_text.split()
+    topics, word_classes = find_keyword_topics(prepared_text), find_word_classes(prepared_text)
+    group_pairs = map("+".join, combinations(sorted([*word_classes, *topics]), 2))
+    character_grams = [
+        f" {word} "[start : start + length]
+        for word in words
+        for length in CHARACTER_GRAM_LENGTHS
+        for start in range(len(word) + 3 - length)
+    ]
+    return {
+        **_build_unit_vector("word", [*words, *map(" ".join, pairwise(words))]),
+        **_build_unit_vector("characters", character_grams),
+        **{f"keyword:{topic}": KEYWORD_WEIGHT for topic in topics},
+        **{f"group:{name}": GROUP_WEIGHT for name in [*word_classes, *group_pairs]},
+    }
+
+
+def _build_unit_vector(prefix: str, names: list[str]) -> dict[str, float]:
+    """Weight `names` equally, so that a long text does not outscore a short one."""
+    distinct_names = dict.fromkeys(names)
+    return {f"{prefix}:{name}": round(len(distinct_names) ** -0.5, 3) for name in distinct_names}
 
 
 class Lexicon:

@@ -66,12 +66,12 @@ def understand_question(question: str) -> Understanding:
 
 
 def _find_intents(text: str) -> list[Intent]:
-    clauses = _split_clauses(text)
-    scores, *clause_scores = compute_topic_scores([text, *clauses])
+    scores = compute_topic_scores(text)
     if find_emergency_kinds(text) or _is_likely_emergency(scores):
         return [Intent(Topic.EMERGENCY, text)]
 
-    intents = _group_clauses(clauses, list(map(_select_clause_topic, clauses, clause_scores)))
+    clauses = _split_clauses(text)
+    intents = _group_clauses(clauses, list(map(_select_clause_topic, clauses)))
     if len(intents) > 1:
         return intents[:MAX_TOPIC_COUNT]
     # One clear clause outweighs the small talk around it.
@@ -104,8 +104,8 @@ def _select_topic(text: str, scores: TopicScores, min_confidence: float) -> Topi
     return Topic.UNSUPPORTED if is_prediction or is_abroad else topic
 
 
-def _select_clause_topic(clause: str, scores: TopicScores) -> Topic | None:
-    topic = _select_topic(clause, scores, MIN_CLAUSE_CONFIDENCE)
+def _select_clause_topic(clause: str) -> Topic | None:
+    topic = _select_topic(clause, compute_topic_scores(clause), MIN_CLAUSE_CONFIDENCE)
     if topic is Topic.UNSUPPORTED:
         return topic if _is_unsupported_request(prepare_text(clause)) else None
     if topic is Topic.NEWS:
