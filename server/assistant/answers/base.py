@@ -1,5 +1,6 @@
 """What every topic's answer takes and returns."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from functools import cached_property
@@ -18,6 +19,7 @@ from sources.status import SourceState
 @dataclass(frozen=True, kw_only=True)
 class Question:
     raw_text: str
+    language: str
     commune: Commune
     is_commune_named: bool
     # The answer is public, and the asker has not made `commune` public.
@@ -67,7 +69,7 @@ class Section:
     links: list[Link] = field(default_factory=list)
 
 
-def build_section(sentences: list[str | None], state: SourceState) -> Section:
+def build_section(sentences: Sequence[str | None], state: SourceState) -> Section:
     """Drop the missing `sentences` and cite `state`. With none left, say that there is no data."""
     kept_sentences = [sentence for sentence in sentences if sentence]
     if not kept_sentences:

@@ -94,6 +94,7 @@ def _answer_intent(intent: Intent, understanding: Understanding, asker: Asker) -
     named_commune = find_commune(intent.text) or understanding.commune
     question = Question(
         raw_text=intent.text,
+        language=asker.language,
         commune=named_commune or asker.commune,
         is_commune_named=named_commune is not None,
         is_commune_private=asker.is_commune_private and named_commune is None,

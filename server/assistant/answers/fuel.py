@@ -1,4 +1,3 @@
-from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 
 from assistant.answers.base import Question, Section, build_section
@@ -60,7 +59,7 @@ def _describe_cheapest_offer(question: Question, estimate: FuelEstimate) -> str 
 
 
 def _describe_purchase(question: Question, estimate: FuelEstimate) -> str | None:
-    amount = find_amount(question.text, get_language())
+    amount = find_amount(question.text, question.language)
     if amount is None or estimate.price is None or amount.value == 1:
         return None
     if amount.unit is Unit.LITRE:

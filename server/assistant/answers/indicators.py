@@ -2,7 +2,6 @@ from datetime import date
 from decimal import Decimal
 
 from django.utils.text import capfirst
-from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 
 from assistant.answers.base import Question, Section, build_section
@@ -30,7 +29,7 @@ def answer_indicators(question: Question) -> Section:
     if not available:
         return build_section([], state)
 
-    amount = find_amount(question.text, get_language())
+    amount = find_amount(question.text, question.language)
     day = next(iter(question.find_days(is_past=True)), question.today)
     sentences = [_describe_indicator(question, item, day, amount) for item in available]
     missing = _("I have no value for the rest.") if len(available) < len(units) else None

@@ -37,7 +37,7 @@ DOMESTIC_TOPICS = {Topic.EARTHQUAKE, Topic.WEATHER, Topic.FUEL}
 MIN_CONFIDENCE = 0.3
 # A fragment has less context than a whole question, so it needs more confidence.
 MIN_CLAUSE_CONFIDENCE = 0.6
-MIN_EMERGENCY_CONFIDENCE = 0.3
+MIN_EMERGENCY_CONFIDENCE = 0.25
 MAX_TOPIC_COUNT = 3
 
 

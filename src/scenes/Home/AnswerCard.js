@@ -57,7 +57,7 @@ export default function AnswerCard({ question, response }) {
       ) : (
         <View accessible role="progressbar" style={styles.pending}>
           <ActivityIndicator size="small" color={colors.primary} />
-          <Text color="secondaryText" style={styles.question}>
+          <Text color="secondaryText" style={styles.status}>
             {t("assistant.pending")}
           </Text>
         </View>
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.small,
   },
-  question: { flex: 1 },
+  question: { flex: 1, paddingVertical: spacing.small },
+  status: { flex: 1 },
   close: { marginRight: -spacing.gap },
   pending: { flexDirection: "row", alignItems: "center", gap: spacing.small },
 });

@@ -33,7 +33,7 @@ export default function AskBox() {
 
   return (
     <View style={styles.container}>
-      <View style={styles.box}>
+      <View style={[styles.box, !isOnline && styles.disabledBox]}>
         <Icon name="creation" color={isOnline ? "primary" : "secondaryText"} />
         <MessageInput
           testID="ask-input"
@@ -97,6 +97,7 @@ function buildStyles({ colors }) {
       borderRadius: radii.pill,
       backgroundColor: colors.surface,
     },
+    disabledBox: { backgroundColor: colors.background },
     input: {
       flex: 1,
       minWidth: 0,
