@@ -14,7 +14,7 @@ from core.scheduling import Queue, enqueue_on_commit, schedule_task
 RECOVERY_INTERVAL = timedelta(seconds=2)
 
 
-@shared_task(queue=Queue.ASSISTANT)
+@shared_task
 def reply_to_mention(query_id: str) -> None:
     answer_mention(query_id=query_id)
 
