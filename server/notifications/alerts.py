@@ -81,7 +81,7 @@ def record_alert(
             "path": path,
             "magnitude": magnitude,
             "hourly_limit": hourly_limit,
-            "last_device_id": _get_last_device_id,
+            "last_device_id": Device.objects.aggregate(last_id=Max("id", default=0))["last_id"],
             "expires_at": expires_at,
         },
     )
@@ -116,10 +116,6 @@ def withdraw_alerts(*, event_keys: Collection[str], user_id: UUID | None = None)
         device_ids = set(Device.objects.filter(user_id=user_id).values_list("id", flat=True))
         remove_devices_from_batches(batches=batches, device_ids=device_ids)
         deliveries.filter(device_id__in=device_ids).delete()
-
-
-def _get_last_device_id() -> int:
-    return int(Device.objects.aggregate(last_id=Max("id", default=0))["last_id"])
 
 
 def _select_devices(alert: Alert, audience: Audience) -> QuerySet[Device]:

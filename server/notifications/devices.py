@@ -31,10 +31,8 @@ def save_device(
     platform: str | None,
 ) -> Device:
     """Create or replace a device. It belongs to the member of `session`, or to nobody."""
-    user_id = session.user_id if session else None
-    unlink_devices(
-        Device.objects.filter(public_id=device_id, user__isnull=False).exclude(user_id=user_id)
-    )
+    linked_devices = Device.objects.filter(public_id=device_id, user__isnull=False)
+    unlink_devices(linked_devices.exclude(user_id=session.user_id) if session else linked_devices)
     if push_token:
         # A reinstalled app can keep its token under a new device id.
         Device.objects.filter(push_token=push_token).exclude(public_id=device_id).update(
@@ -43,7 +41,7 @@ def save_device(
 
     fields = {
         **prefs,
-        "user_id": user_id,
+        "user_id": session.user_id if session else None,
         "session_id": session.id if session else None,
         "commune_code": commune.code,
         "lat": round(position.lat, COORDINATE_DECIMAL_COUNT) if position else None,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import Pill from "~/components/Pill";
 import Text from "~/components/Text";
 import useNumberFormat from "~/hooks/useNumberFormat";
+import { getMagnitudeTone } from "~/lib/earthquakes";
 import {
   updateNotificationPrefs,
   useNotificationSettingsStore,
@@ -37,7 +38,7 @@ export default function MagnitudeSlider({ disabled }) {
         <Pill
           testID="notification-magnitude-value"
           label={formatNumber(magnitude, 1)}
-          tone={disabled ? "neutral" : "high"}
+          tone={disabled ? "neutral" : getMagnitudeTone(magnitude)}
         />
       </View>
       <Slider

@@ -1,0 +1,56 @@
+import * as Notifications from "expo-notifications";
+
+import notifications from "./notifications";
+
+jest.mock("expo", () => ({ isRunningInExpoGo: () => false }));
+jest.mock("expo-background-task", () => ({}));
+jest.mock("expo-task-manager", () => ({}));
+jest.mock("expo-notifications", () => ({
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const DATA = { eventKey: "earthquake:1", kind: "quake", path: "earthquakes/1" };
+
+function buildNotification(trigger) {
+  return { request: { trigger, content: { data: DATA } } };
+}
+
+test("reports the tap that launched the app, and clears it", () => {
+  const listener = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: buildNotification(null),
+  });
+
+  notifications.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledWith(DATA);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test.each([
+  ["hides a repeated remote", { type: "push" }, false],
+  ["always displays a local", null, true],
+])("%s notification in the foreground", async (_name, trigger, expected) => {
+  notifications.handleForeground(() => false);
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall;
+
+  const behavior = await handler.handleNotification(buildNotification(trigger));
+
+  expect(behavior.shouldShowBanner).toBe(expected);
+});
+
+test("reports the push token with its platform", async () => {
+  Notifications.getDevicePushTokenAsync.mockResolvedValue({
+    type: "ios",
+    data: "abc",
+  });
+
+  const pushToken = await new Promise(notifications.subscribeToPushToken);
+
+  expect(pushToken).toEqual({ platform: "ios", token: "abc" });
+});
