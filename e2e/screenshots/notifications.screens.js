@@ -64,9 +64,12 @@ test("inbox", async ({ page, addEarthquake }) => {
 });
 
 test("inbox failure", async ({ page }) => {
-  await page.route("**/notifications*", (route) => route.abort());
+  await page.route("**/notifications*", (route) =>
+    route.fulfill({ status: 503 }),
+  );
   await launchApp(page);
   await page.getByTestId("header-inbox").click();
+  await expect(page.getByTestId("load-failure")).toBeVisible();
   await captureScreen(page, "inbox-failed");
 });
 

@@ -61,11 +61,13 @@ def record_alert(
     audience: Audience,
     render_message: Callable[[Commune], Message],
     hourly_limit: int | None = None,
+    dedupe_key: str = "",
 ) -> None:
     """Deliver `event_key` once to each device in `audience`, until `expires_at`.
 
     `render_message` runs for each commune under each language. `path` is the screen that a tap
     opens. A device that received `hourly_limit` alerts of `kind` in the last hour is skipped.
+    So is one that has another alert with the same `dedupe_key`, such as from its previous commune.
 
     Repeating `event_key` does nothing unless `audience.magnitude` differs. Such a revision
     replaces the text and reaches the devices that do not have the alert yet.
@@ -81,6 +83,7 @@ def record_alert(
             "path": path,
             "magnitude": magnitude,
             "hourly_limit": hourly_limit,
+            "dedupe_key": dedupe_key,
             "last_device_id": Device.objects.aggregate(last_id=Max("id", default=0))["last_id"],
             "expires_at": expires_at,
         },

@@ -44,6 +44,12 @@ CREATE_DELIVERIES_SQL = """
                 AND delivery.created_at > %(hour_ago)s
                 AND alert.kind = %(kind)s
         ))
+        AND (%(dedupe_key)s = '' OR NOT EXISTS (
+            SELECT
+            FROM notifications_delivery AS delivery
+            JOIN notifications_alert AS alert ON alert.id = delivery.alert_id
+            WHERE delivery.device_id = device.id AND alert.dedupe_key = %(dedupe_key)s
+        ))
     ORDER BY device.id
     ON CONFLICT DO NOTHING
 """
@@ -98,7 +104,7 @@ def create_deliveries(*, batch_id: int) -> PendingBatch | None:
 
     alert = batch.alert
     with connection.cursor() as cursor:
-        if alert.hourly_limit is not None:
+        if alert.hourly_limit is not None or alert.dedupe_key:
             # Concurrent alerts of one kind must count each other's deliveries.
             cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [alert.kind])
         cursor.execute(
@@ -108,6 +114,7 @@ def create_deliveries(*, batch_id: int) -> PendingBatch | None:
                 "batch_id": batch.id,
                 "kind": alert.kind,
                 "hourly_limit": alert.hourly_limit,
+                "dedupe_key": alert.dedupe_key,
                 "now": now,
                 "hour_ago": now - timedelta(hours=1),
             },

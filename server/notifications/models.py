@@ -65,6 +65,8 @@ class Alert(models.Model):
     kind = models.CharField(max_length=14, choices=AlertKind)
     path = models.CharField(max_length=200)
     magnitude = models.FloatField(null=True)
+    # A device gets one of the alerts that share a non-empty value.
+    dedupe_key = models.CharField(max_length=200, blank=True)
     hourly_limit = models.PositiveSmallIntegerField(null=True)
     # A device with a higher id registered after the event, so no revision reaches it.
     last_device_id = models.BigIntegerField()

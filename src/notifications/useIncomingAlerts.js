@@ -33,6 +33,7 @@ function handleTap(alert) {
 }
 
 function handleConnect() {
+  queryClient.invalidateQueries({ queryKey: [INBOX_PATH] });
   // After a failure, the next connection or the background task collects them.
   showMissedAlerts().catch(() => {});
 }

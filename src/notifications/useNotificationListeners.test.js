@@ -91,6 +91,15 @@ test("shows the alerts that it missed when the socket reconnects", async () => {
   );
 });
 
+test("counts on the bell an alert sent before the socket connected", async () => {
+  await renderListeners();
+  await stubInbox([buildInboxEntry()]);
+
+  emitServerEvent("connect");
+
+  expect(await screen.findByLabelText("Avisos, 1 nuevo")).toBeOnTheScreen();
+});
+
 test("opens the screen of a tapped notification", async () => {
   await renderListeners();
 

@@ -32,7 +32,8 @@ function createTextElement(tagName, textContent) {
 
 /** Draws a banner in place of the system's notification. */
 async function showNotification({ title, body, data }) {
-  const element = document.createElement("button");
+  const element = document.createElement("div");
+  element.role = "button";
   element.dataset.testid = "system-notification";
   element.style.cssText = BANNER_STYLE;
   element.append(

@@ -1,6 +1,8 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
@@ -209,3 +211,15 @@ def test_inbox_page_takes_one_query(api_client, send_alert, django_assert_num_qu
 
     with django_assert_num_queries(1):
         get_inbox(api_client)
+
+
+def test_only_followed_entries_leave_the_inbox_when_they_expire(
+    api_client, send_alert, time_machine
+):
+    put_device(api_client)
+    send_alert(kind=AlertKind.FOLLOWED, event_key="post:1")
+    send_alert(kind=AlertKind.EARTHQUAKE)
+
+    time_machine.move_to(timezone.now() + timedelta(hours=2))
+
+    assert [entry["kind"] for entry in get_inbox(api_client)["results"]] == ["quake"]

@@ -110,6 +110,16 @@ def test_concurrent_workers_send_a_batch_once(monkeypatch):
     assert len(read_pushes()) == 20
 
 
+@pytest.mark.parametrize(("second_key", "expected_count"), [("wind", 1), ("rain", 2)])
+def test_device_gets_one_alert_for_each_dedupe_key(send_alert, second_key, expected_count):
+    DeviceFactory()
+    send_alert(event_key="first", dedupe_key="wind")
+
+    send_alert(event_key="second", dedupe_key=second_key)
+
+    assert len(read_pushes()) == expected_count
+
+
 def test_hourly_limit_drops_the_excess(send_alert):
     DeviceFactory()
 

@@ -23,11 +23,7 @@ export default function RadiusPicker({ disabled }) {
   return (
     <View style={styles.container}>
       <Text variant="label">{label}</Text>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[styles.options, disabled && styles.disabled]}
-      >
+      <View role="radiogroup" aria-label={label} style={styles.options}>
         {RADII_KM.map((radiusKm) => (
           <Chip
             key={radiusKm ?? "all"}
@@ -37,7 +33,7 @@ export default function RadiusPicker({ disabled }) {
                 ? t("notifications.settings.radiusKm", { radiusKm })
                 : t("notifications.settings.allOfChile")
             }
-            isSelected={radiusKm === selectedRadiusKm}
+            isSelected={!disabled && radiusKm === selectedRadiusKm}
             disabled={disabled}
             onPress={() => updateNotificationPrefs({ maxDistanceKm: radiusKm })}
           />
@@ -50,5 +46,4 @@ export default function RadiusPicker({ disabled }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.tiny, paddingBottom: spacing.small },
   options: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.small },
-  disabled: { opacity: 0.6 },
 });
