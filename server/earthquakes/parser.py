@@ -2,21 +2,28 @@
 
 import re
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 
 from bs4 import Tag
 
-from core.text import collapse_whitespace
 from earthquakes.models import Agency
 from sources.errors import ParseError
-from sources.parsing import parse_html, parse_https_url, parse_json, parse_number, parse_rows
+from sources.parsing import (
+    parse_epoch_milliseconds,
+    parse_html_page,
+    parse_https_url,
+    parse_json,
+    parse_number,
+    parse_rows,
+    parse_text,
+    validate_year,
+)
 
 CSN_SITE_URL = "https://www.sismologia.cl/"
 CSN_REPORT_PATTERN = re.compile(r"/([0-9]{1,12})\.html$")
 USGS_ID_PATTERN = re.compile(r"[\w-]{1,40}", re.ASCII)
 MAX_TEXT_LENGTH = 120
-EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,12 +45,9 @@ class Solution:
 
 
 def parse_csn_page(body: bytes, *, allow_empty: bool = False) -> list[Solution]:
-    table = parse_html(body).select_one("table.sismologia.detalle")
+    table = parse_html_page(body).select_one("table.sismologia.detalle")
     if table is None:
         raise ParseError("page has no table.sismologia.detalle")
-    # The HTML parser closes open tags, so it cannot reveal a truncated page.
-    if b"</html>" not in body:
-        raise ParseError("page is truncated")
     return parse_rows(list(table.select("tr:has(td)")), _parse_csn_row, allow_empty=allow_empty)
 
 
@@ -61,9 +65,9 @@ def _parse_csn_row(row: Tag) -> Solution:
     return Solution(
         ids=(f"{Agency.CSN}-{CSN_REPORT_PATTERN.findall(url)[0]}",),
         agency=Agency.CSN,
-        time=_check_time(datetime.strptime(f"{utc_time}Z", "%Y-%m-%d %H:%M:%S%z")),
-        magnitude_type=_parse_text(" ".join(magnitude_type)),
-        place=_parse_text(" ".join(place)),
+        time=validate_year(datetime.strptime(f"{utc_time}Z", "%Y-%m-%d %H:%M:%S%z")),
+        magnitude_type=parse_text(" ".join(magnitude_type), max_length=MAX_TEXT_LENGTH),
+        place=parse_text(" ".join(place), max_length=MAX_TEXT_LENGTH),
         is_felt="percibido" in row.get_attribute_list("class"),
         url=url,
         **_parse_measurements(magnitude, depth.removesuffix("km"), lat, lng),
@@ -79,9 +83,9 @@ def _parse_usgs_feature(feature: Any) -> Solution:
     return Solution(
         ids=tuple(f"{Agency.USGS}-{event_id}" for event_id in ids),
         agency=Agency.USGS,
-        time=_check_time(_parse_epoch_milliseconds(properties["time"])),
-        magnitude_type=_parse_text(properties.get("magType") or ""),
-        place=_parse_text(properties.get("place") or ""),
+        time=parse_epoch_milliseconds(properties["time"]),
+        magnitude_type=parse_text(properties.get("magType"), max_length=MAX_TEXT_LENGTH),
+        place=parse_text(properties.get("place"), max_length=MAX_TEXT_LENGTH),
         is_felt=bool(properties.get("felt")),
         url=parse_https_url(properties["url"]),
         **_parse_measurements(properties["mag"], depth, lat, lng),
@@ -96,19 +100,3 @@ def _parse_measurements(magnitude: Any, depth: Any, lat: Any, lng: Any) -> dict[
         "lat": round(parse_number(lat, name="lat", minimum=-90, maximum=90), 3),
         "lng": round(parse_number(lng, name="lng", minimum=-180, maximum=180), 3),
     }
-
-
-def _parse_epoch_milliseconds(value: Any) -> datetime:
-    milliseconds = parse_number(value, name="time", minimum=0, maximum=1e13)
-    return datetime.fromtimestamp(milliseconds // 1000, UTC)
-
-
-def _check_time(time: datetime) -> datetime:
-    if time < EARLIEST_TIME:
-        raise ParseError(f"time={time} is before {EARLIEST_TIME}")
-    return time
-
-
-def _parse_text(text: str) -> str:
-    # Encoding raises on a lone surrogate, which JSON allows and PostgreSQL rejects.
-    return collapse_whitespace(text.encode().decode())[:MAX_TEXT_LENGTH]

@@ -2,7 +2,7 @@ import re
 
 from django.utils.translation import gettext, pgettext
 
-# CSN writes `36 km al O de Ollagüe`, and USGS `57 km WSW of Ollagüe, Chile`.
+# CSN writes `20 km al O de Ovalle`, and USGS `20 km WSW of Ovalle, Chile`.
 PLACE_PATTERN = re.compile(
     r"(?P<distance>\d+) km (?:al )?(?P<direction>[NSEOW]{1,3}) (?:de|of) (?P<locality>.+)"
 )

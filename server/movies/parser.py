@@ -4,15 +4,22 @@ from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
-from zoneinfo import ZoneInfo
+
+from django.utils import timezone
 
 from core.geo import Position
 from core.text import collapse_whitespace, format_title_case
 from movies.models import MAX_TEXT_LENGTH
 from sources.errors import ParseError
-from sources.parsing import parse_https_url, parse_json, parse_number, parse_rows
+from sources.parsing import (
+    parse_https_url,
+    parse_json,
+    parse_number,
+    parse_rows,
+    parse_text,
+    validate_year,
+)
 
-PROVIDER_TIME_ZONE = ZoneInfo("America/Santiago")
 PENDING_RATING = "TBC"
 # A kind of seat inside a room, not a format of the screening.
 SEAT_TYPE = "DBOX"
@@ -92,15 +99,14 @@ def _parse_movie(row: Row) -> MovieEntry:
 def _parse_showtime(row: Row) -> ShowtimeEntry:
     # The timestamp ends in "Z" but is in local time.
     starts_at = datetime.strptime(row["sessionDateTime"][:16], "%Y-%m-%dT%H:%M").replace(
-        tzinfo=PROVIDER_TIME_ZONE
+        tzinfo=timezone.get_default_timezone()
     )
-    parse_number(starts_at.year, name="year", minimum=2000, maximum=2200)
     return ShowtimeEntry(
         cinema_id=_read_required_text(row, "theaterId"),
         session_id=_read_required_text(row, "sessionId"),
         movie_id=_read_required_text(row, "corporateId"),
         movie_title=_read_title(row, "movieName"),
-        starts_at=starts_at,
+        starts_at=validate_year(starts_at),
         format=collapse_whitespace(_read_text(row, "sessionFormat").replace(SEAT_TYPE, "")),
         language=_read_text(row.get("language") or {}, "name").capitalize(),
     )
@@ -108,8 +114,8 @@ def _parse_showtime(row: Row) -> ShowtimeEntry:
 
 def _read_text(row: Row, key: str) -> str:
     value = row.get(key)
-    text = collapse_whitespace("" if value is None else str(value))
-    # `encode` also fails on a lone surrogate, which JSON allows and PostgreSQL rejects.
+    text = parse_text("" if value is None else str(value))
+    # A truncated id or URL is useless.
     if len(text.encode()) > MAX_TEXT_LENGTH:
         raise ParseError(f"{key} exceeds {MAX_TEXT_LENGTH} bytes")
     return text

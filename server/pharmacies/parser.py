@@ -12,7 +12,7 @@ from core.text import format_title_case
 from pharmacies.models import Schedule
 from pharmacies.phones import parse_phone
 from sources.errors import ParseError
-from sources.parsing import parse_json, parse_number, parse_rows
+from sources.parsing import parse_json, parse_position, parse_rows, parse_text
 
 ID_PATTERN = re.compile(r"[0-9]{1,12}")
 NAME_PREFIX_PATTERN = re.compile(r"^\s*URGENCIA\s*-", re.IGNORECASE)
@@ -46,17 +46,6 @@ def parse_shifts(body: bytes, *, today: date) -> list[ShiftEntry]:
     return list({(entry.pharmacy_id, entry.date): entry for entry in entries}.values())
 
 
-def parse_position(lat: Any, lng: Any) -> Position | None:
-    """Return None unless the hand-typed `lat` and `lng` are a point in Chile."""
-    try:
-        return Position(
-            parse_number(lat, name="local_lat", minimum=-56.5, maximum=-17),
-            parse_number(lng, name="local_lng", minimum=-110, maximum=-66),
-        )
-    except ParseError:
-        return None
-
-
 def _parse_entry(row: Any, today: date) -> ShiftEntry:
     pharmacy_id = str(row["local_id"]).strip()
     if not ID_PATTERN.fullmatch(pharmacy_id):
@@ -80,8 +69,8 @@ def _parse_entry(row: Any, today: date) -> ShiftEntry:
     return ShiftEntry(
         pharmacy_id=pharmacy_id,
         date=start_date,
-        name=_parse_text(NAME_PREFIX_PATTERN.sub("", row["local_nombre"])),
-        address=_parse_text(row["local_direccion"]),
+        name=_parse_name(NAME_PREFIX_PATTERN.sub("", row["local_nombre"])),
+        address=_parse_name(row["local_direccion"]),
         commune_code=commune.code,
         lat=position.lat if position else None,
         lng=position.lng if position else None,
@@ -119,14 +108,13 @@ def _compute_period(
 ) -> tuple[datetime, datetime]:
     opens, closes = hours
     end_date = start_date + timedelta(days=1) if closes <= opens else start_date
-    return datetime.combine(start_date, opens, time_zone), datetime.combine(
-        end_date, closes, time_zone
-    )
+    opens_at = datetime.combine(start_date, opens, time_zone)
+    closes_at = datetime.combine(end_date, closes, time_zone)
+    return opens_at, closes_at
 
 
-def _parse_text(text: str) -> str:
-    # Encoding raises on a lone surrogate, which JSON allows and PostgreSQL rejects.
-    text = re.sub("[`´]", "'", text.encode().decode())
-    if not (formatted_text := format_title_case(text)[:MAX_TEXT_LENGTH]):
+def _parse_name(value: Any) -> str:
+    text = parse_text(value, max_length=MAX_TEXT_LENGTH)
+    if not text:
         raise ParseError("local_nombre or local_direccion is empty")
-    return formatted_text
+    return format_title_case(re.sub("[`´]", "'", text))

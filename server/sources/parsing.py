@@ -4,17 +4,23 @@ import json
 import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from datetime import UTC, date, datetime
 from typing import Any, TypeVar
 from urllib.parse import urljoin, urlsplit
 
 from bs4 import BeautifulSoup, ParserRejectedMarkup
 
+from core.geo import Position
 from core.text import collapse_whitespace
 from sources.errors import ParseError
 
 logger = logging.getLogger(__name__)
 
 Row = TypeVar("Row")
+Instant = TypeVar("Instant", bound=date)
+
+DEFAULT_MAX_TEXT_LENGTH = 600
+PLAUSIBLE_YEARS = range(2000, 2200)
 
 # What indexing into or converting a value of an unexpected shape raises.
 MALFORMED_DATA_ERRORS = (
@@ -76,6 +82,46 @@ def parse_number(value: Any, *, name: str, minimum: float, maximum: float) -> fl
     if isinstance(value, bool) or not minimum <= number <= maximum:
         raise ParseError(f"{name}={value!r:.40} is outside {minimum}..{maximum}")
     return number
+
+
+def parse_text(value: Any, *, max_length: int = DEFAULT_MAX_TEXT_LENGTH) -> str:
+    """Return a nullable string on one line, truncated to `max_length` and safe for PostgreSQL."""
+    with convert_parse_errors("text"):
+        # JSON can escape a lone surrogate, which UTF-8 cannot encode.
+        text = collapse_whitespace((value or "").encode(errors="ignore").decode())
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
+
+
+def parse_position(lat: Any, lng: Any) -> Position | None:
+    """Accept spaces and a decimal comma. Return None unless the point is in Chile's extent."""
+    try:
+        return Position(
+            parse_number(str(lat).replace(",", "."), name="lat", minimum=-56.5, maximum=-17),
+            parse_number(str(lng).replace(",", "."), name="lng", minimum=-110, maximum=-66),
+        )
+    except ParseError:
+        return None
+
+
+def parse_epoch_milliseconds(value: Any) -> datetime:
+    """Return the instant in UTC, rounded down to a second."""
+    milliseconds = parse_number(value, name="timestamp", minimum=0, maximum=1e13)
+    return validate_year(datetime.fromtimestamp(milliseconds // 1000, UTC))
+
+
+def validate_year(instant: Instant) -> Instant:
+    """Return `instant`, unless its year is implausible."""
+    if instant.year not in PLAUSIBLE_YEARS:
+        raise ParseError(f"year={instant.year} is implausible")
+    return instant
+
+
+def parse_html_page(body: bytes) -> BeautifulSoup:
+    """Like `parse_html`, for a whole page."""
+    # The HTML parser closes open tags, so it cannot reveal a truncated page.
+    if b"</html>" not in body.lower():
+        raise ParseError("page has no closing html tag")
+    return parse_html(body)
 
 
 def parse_html(body: bytes | str) -> BeautifulSoup:

@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta, timezone
 from typing import Any
 
 from sources.errors import ParseError
-from sources.parsing import parse_json, parse_number, parse_rows
+from sources.parsing import parse_json, parse_number, parse_rows, validate_year
 from weather.forecast import Day, Forecast, Hour
 
 # Alerts and the hourly strip need no more than the first three days.
@@ -94,9 +94,7 @@ def _parse_day(row: Row, zone: timezone) -> Day:
 
 
 def _parse_time(text: str, zone: timezone) -> datetime:
-    instant = datetime.fromisoformat(text).replace(tzinfo=zone)
-    parse_number(instant.year, name="year", minimum=2000, maximum=2200)
-    return instant
+    return validate_year(datetime.fromisoformat(text).replace(tzinfo=zone))
 
 
 def _read_float(row: Row, name: str, bounds: tuple[int, int]) -> float | None:

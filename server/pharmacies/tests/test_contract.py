@@ -4,9 +4,10 @@ from datetime import date
 import pytest
 
 from communes.catalog import find_commune_by_name
-from pharmacies.parser import parse_position, parse_shifts
+from pharmacies.parser import parse_shifts
 from pharmacies.selectors import get_pharmacies
 from pharmacies.services import store_shifts
+from sources.parsing import parse_position
 
 
 def read_entries(samples_directory, name):

@@ -10,10 +10,8 @@ from communes.catalog import Commune, find_commune_by_name
 from core.geo import Position
 from core.text import format_title_case
 from sources.errors import ParseError
-from sources.parsing import parse_json, parse_number, parse_rows
-from transport.coordinates import parse_position
+from sources.parsing import parse_json, parse_number, parse_position, parse_rows, parse_text
 from transport.fuel.models import FuelType
-from transport.text import parse_text
 
 FUEL_TYPES_BY_CODE = {
     "93": FuelType.GASOLINE_93,

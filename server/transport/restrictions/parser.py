@@ -6,10 +6,9 @@ from datetime import date, timedelta
 from typing import Any
 
 from core.text import fold_text
-from sources.parsing import parse_https_url, parse_json, parse_plain_text, parse_rows
+from sources.parsing import parse_https_url, parse_json, parse_plain_text, parse_rows, parse_text
 from transport.dates import MONTH_PREFIXES, parse_spanish_month
 from transport.restrictions.models import EpisodeLevel
-from transport.text import parse_text
 
 DATE_PATTERN = re.compile(
     rf"\b(\d{{1,2}})[o°]? de ({'|'.join(MONTH_PREFIXES)})\w*(?: del? (\d{{4}}))?"

@@ -6,9 +6,14 @@ from dataclasses import dataclass
 from typing import Any
 
 from sources.errors import ParseError
-from sources.parsing import convert_parse_errors, parse_json, parse_plain_text, parse_rows
+from sources.parsing import (
+    convert_parse_errors,
+    parse_json,
+    parse_plain_text,
+    parse_rows,
+    parse_text,
+)
 from transport.subway.models import LINE_NAMES, LineState, Station, StationState
-from transport.text import parse_text
 
 logger = logging.getLogger(__name__)
 

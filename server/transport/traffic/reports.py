@@ -3,9 +3,8 @@ from datetime import date
 
 from core.geo import Position
 from sources.errors import ParseError
+from sources.parsing import validate_year
 from transport.traffic.models import TrafficCategory
-
-MIN_PLAUSIBLE_YEAR = 2000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -23,5 +22,5 @@ class TrafficReport:
     def __post_init__(self) -> None:
         if not self.external_id or not self.text:
             raise ParseError("external_id and text must not be empty")
-        if self.published_on and self.published_on.year < MIN_PLAUSIBLE_YEAR:
-            raise ParseError(f"published_on={self.published_on} is implausible")
+        if self.published_on:
+            validate_year(self.published_on)

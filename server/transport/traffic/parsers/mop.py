@@ -1,13 +1,17 @@
 """Parses the road emergencies of the MOP's ArcGIS service."""
 
-from datetime import UTC, date, datetime, timedelta
 from typing import Any
 
 from django.utils import timezone
 
-from sources.parsing import parse_json, parse_plain_text, parse_rows
-from transport.coordinates import parse_position
-from transport.text import parse_text
+from sources.parsing import (
+    parse_epoch_milliseconds,
+    parse_json,
+    parse_plain_text,
+    parse_position,
+    parse_rows,
+    parse_text,
+)
 from transport.traffic.models import TrafficCategory
 from transport.traffic.reports import TrafficReport
 
@@ -24,6 +28,7 @@ def _parse_feature(feature: Any) -> TrafficReport:
     geometry = feature.get("geometry") or {}
     status = attributes.get("TRANSITO")
     summary = attributes.get("RESUMEN") or attributes.get("RESUMEN_EMERGENCIA")
+    timestamp = attributes.get("FECHA_EMERGENCIA")
     return TrafficReport(
         external_id=str(int(attributes["CORRELATIVO"])),
         category=(
@@ -33,7 +38,7 @@ def _parse_feature(feature: Any) -> TrafficReport:
         ),
         place=_join_values(" · ", attributes.get("ROL"), attributes.get("NOMBRE_CAMINO")),
         text=_join_values(". ", summary, attributes.get("RESTRICCION"), status),
-        published_on=_parse_date(attributes.get("FECHA_EMERGENCIA")),
+        published_on=timezone.localdate(parse_epoch_milliseconds(timestamp)) if timestamp else None,
         position=parse_position(geometry.get("y"), geometry.get("x")),
     )
 
@@ -41,11 +46,3 @@ def _parse_feature(feature: Any) -> TrafficReport:
 def _join_values(separator: str, *values: str | None) -> str:
     texts = (parse_plain_text(parse_text(value)).rstrip(".") for value in values)
     return separator.join(text for text in texts if text)
-
-
-def _parse_date(epoch_milliseconds: Any) -> date | None:
-    if not epoch_milliseconds:
-        return None
-    # `fromtimestamp` raises OSError for some out-of-range values; addition raises OverflowError.
-    instant = datetime.fromtimestamp(0, UTC) + timedelta(milliseconds=epoch_milliseconds)
-    return timezone.localdate(instant)

@@ -6,9 +6,8 @@ from typing import Any
 from urllib.parse import urlsplit
 
 from sources.errors import ParseError
-from sources.parsing import parse_html, parse_https_url, parse_rows
+from sources.parsing import parse_html_page, parse_https_url, parse_rows, parse_text
 from transport.dates import MONTH_PREFIXES, parse_spanish_month
-from transport.text import parse_text
 from transport.traffic.models import TrafficCategory
 from transport.traffic.reports import TrafficReport
 
@@ -18,10 +17,7 @@ DATE_PATTERN = re.compile(rf"(\d{{1,2}}) ({'|'.join(MONTH_PREFIXES)})\w* (\d{{4}
 
 def parse_detours(body: bytes, *, today: date) -> list[TrafficReport]:
     """Return the detours that have not ended by `today`."""
-    # An HTML parser accepts a truncated page, which would drop the last detours.
-    if b"</html>" not in body.lower():
-        raise ParseError("page is truncated")
-    for table in parse_html(body)("table"):
+    for table in parse_html_page(body)("table"):
         first_header = table.find("th")
         if first_header and first_header.get_text(strip=True) == "Fecha":
             # The header has no `td`, and a "no detours" row has a single one.

@@ -11,9 +11,9 @@ from sources.parsing import (
     parse_https_url,
     parse_json,
     parse_rows,
+    parse_text,
 )
 from transport.dates import parse_spanish_month
-from transport.text import parse_text
 from transport.traffic.models import TrafficCategory
 from transport.traffic.reports import TrafficReport
 
