@@ -1,7 +1,7 @@
 """Chooses and fetches the pages of CSN's catalogue. Each page covers one UTC day."""
 
 import logging
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from http import HTTPStatus
 
 from django.utils import timezone
@@ -52,9 +52,14 @@ def _fetch_current_day(day: date) -> list[Solution]:
         return parse_csn_page(_fetch_page(day), allow_empty=True)
     except ProviderHttpError as error:
         # The page does not exist until the first event of its day.
-        if error.status_code in MISSING_PAGE_STATUSES:
+        if error.status_code in MISSING_PAGE_STATUSES and not _has_stored_events(day):
             return []
         raise
+
+
+def _has_stored_events(day: date) -> bool:
+    day_start = datetime.combine(day, time.min, UTC)
+    return Earthquake.objects.filter(agency=Agency.CSN, time__gte=day_start).exists()
 
 
 def _fetch_page(day: date) -> bytes:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
+from math import inf
 from typing import NamedTuple
 
 from core.geo import Position, compute_distance_km
@@ -12,10 +13,12 @@ from earthquakes.parser import Solution
 class Tolerance(NamedTuple):
     time: timedelta
     distance_km: float
+    magnitude: float
 
 
-SAME_AGENCY_TOLERANCE = Tolerance(timedelta(seconds=5), 30)
-OTHER_AGENCY_TOLERANCE = Tolerance(timedelta(seconds=60), 100)
+SAME_AGENCY_TOLERANCE = Tolerance(timedelta(seconds=5), distance_km=30, magnitude=inf)
+# A minute can hold a foreshock and its main shock, so the magnitudes must also be comparable.
+OTHER_AGENCY_TOLERANCE = Tolerance(timedelta(seconds=60), distance_km=100, magnitude=1.5)
 
 
 def find_duplicate(solution: Solution, earthquakes: Iterable[Earthquake]) -> Earthquake | None:
@@ -39,6 +42,7 @@ def _is_duplicate(solution: Solution, earthquake: Earthquake) -> bool:
     tolerance = SAME_AGENCY_TOLERANCE if is_same_agency else OTHER_AGENCY_TOLERANCE
     return (
         abs(earthquake.time - solution.time) <= tolerance.time
+        and round(abs(earthquake.magnitude - solution.magnitude), 1) <= tolerance.magnitude
         and compute_distance_km(earthquake.position, Position(solution.lat, solution.lng))
         <= tolerance.distance_km
     )

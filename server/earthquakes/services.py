@@ -14,13 +14,16 @@ from earthquakes.parser import Solution
 logger = logging.getLogger(__name__)
 
 MAX_CLOCK_SKEW = timedelta(minutes=10)
+# Agencies publish minutes after an event, so a younger one is new even in the first import.
+MIN_BACKFILL_AGE = timedelta(minutes=10)
+RETENTION = timedelta(days=365)
 
 
 def store_solutions(solutions: list[Solution]) -> None:
     """Insert new events, revise known ones and merge duplicates.
 
-    A new event or magnitude raises an alert, except in the first import. The source's lock
-    serialises the callers.
+    A new event or magnitude raises an alert, unless the first import backfills it. The source's
+    lock serialises the callers.
     """
     solutions = _drop_future_solutions(solutions)
     if not solutions:
@@ -37,8 +40,13 @@ def store_solutions(solutions: list[Solution]) -> None:
         previous_values = stored_values.get(earthquake.id, {})
         if model_to_dict(earthquake) != previous_values:
             earthquake.save(force_insert=not previous_values)
-        if not is_first_import and earthquake.magnitude != previous_values.get("magnitude"):
+        is_backfill = is_first_import and timezone.now() - earthquake.time >= MIN_BACKFILL_AGE
+        if not is_backfill and earthquake.magnitude != previous_values.get("magnitude"):
             record_earthquake_alert(earthquake)
+
+    if len(earthquakes) > len(stored_values):
+        newest_time = max(earthquake.time for earthquake in earthquakes)
+        Earthquake.objects.filter(time__lt=newest_time - RETENTION).delete()
 
 
 def _drop_future_solutions(solutions: list[Solution]) -> list[Solution]:

@@ -44,11 +44,8 @@ def test_real_usgs_query_parses(samples_directory):
     solutions = parse_usgs_query(body)
 
     assert len(solutions) == 15
-    assert (solutions[0].magnitude, solutions[0].lat, solutions[0].depth_km) == (
-        4.5,
-        -21.601,
-        110.7,
-    )
+    newest = solutions[0]
+    assert (newest.magnitude, newest.lat, newest.depth_km) == (4.5, -21.601, 110.7)
 
 
 @pytest.mark.django_db

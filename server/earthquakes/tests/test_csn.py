@@ -15,7 +15,7 @@ pytestmark = pytest.mark.django_db
 
 def record_success(timestamp, *, stored_count=50):
     ProviderStatus.objects.create(key="csn", last_success_at=timestamp)
-    EarthquakeFactory.create_batch(stored_count)
+    EarthquakeFactory.create_batch(stored_count, time="2026-07-10T12:00Z")
 
 
 def stub_week(upstream, *, event_count):
@@ -73,6 +73,15 @@ def test_current_day_can_have_no_events_yet(upstream, reply):
     record_success("2026-07-14T13:30Z")
 
     assert list_fetched_days() == [13]
+
+
+def test_403_on_a_day_that_had_events_is_a_failure(upstream):
+    upstream.get(build_csn_url("2026-07-14"), status=403)
+    stub_csn_day(upstream, "2026-07-13")
+    EarthquakeFactory(time="2026-07-14T00:05Z")
+
+    with pytest.raises(ProviderError):
+        fetch_csn_solutions()
 
 
 def test_403_on_both_days_is_a_failure(upstream):

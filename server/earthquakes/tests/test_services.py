@@ -84,6 +84,23 @@ def test_foreshock_does_not_claim_the_usgs_row_of_the_main_shock():
     assert list_rows() == [("usgs-a", "csn", 6.6), ("csn-1", "csn", 3.0)]
 
 
+@pytest.mark.parametrize(("magnitude", "expected_row_count"), [(5.1, 1), (5.0, 2)])
+def test_much_weaker_csn_event_does_not_claim_a_usgs_row(magnitude, expected_row_count):
+    store_solutions([build_solution("usgs-a", magnitude=6.6)])
+
+    store_solutions([build_solution("csn-1", magnitude=magnitude)])
+
+    assert Earthquake.objects.count() == expected_row_count
+
+
+def test_new_event_deletes_those_over_a_year_old():
+    store_solutions([build_solution("csn-1", age=timedelta(days=366))])
+
+    store_solutions([build_solution("csn-2")])
+
+    assert Earthquake.objects.get().id == "csn-2"
+
+
 def test_solution_dated_in_the_future_is_skipped():
     store_solutions([build_solution("csn-1", age=timedelta(days=-1)), build_solution("csn-2")])
 
