@@ -21,8 +21,8 @@ ALL_DAY_HOURS = (time(0, 0), time(23, 59))
 UNCONFIRMED_HOURS = (time(0, 0), time(0, 0))
 HALF_YEAR_STARTS = {(1, 1), (7, 1)}
 MAX_DAYS_AHEAD = 7
-# A point farther than this from its commune's town was typed for another place.
-MAX_TOWN_DISTANCE_KM = 120
+# Boundaries are approximate, so a point this near its commune's town is always accepted.
+TOWN_RADIUS_KM = 15
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -89,9 +89,15 @@ def _parse_location(row: Any) -> tuple[Commune, Position | None]:
     if commune is None:
         raise ParseError(f"comuna_nombre={row['comuna_nombre']!r:.40} is unknown")
 
-    if position and compute_distance_km(position, commune.position) <= MAX_TOWN_DISTANCE_KM:
+    if position and _is_in_commune(position, commune):
         return commune, Position(round(position.lat, 5), round(position.lng, 5))
     return commune, None
+
+
+def _is_in_commune(position: Position, commune: Commune) -> bool:
+    """A valid-looking point can belong to a street of the same name in another commune."""
+    is_in_town = compute_distance_km(position, commune.position) <= TOWN_RADIUS_KM
+    return is_in_town or find_commune_at(position) == commune
 
 
 def _classify_schedule(hours: tuple[time, time], start_date: date, today: date) -> Schedule:

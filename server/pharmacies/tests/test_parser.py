@@ -37,10 +37,7 @@ def test_hours_are_in_the_time_zone_of_the_commune():
 def test_overnight_shift_follows_a_daylight_saving_change():
     entry = parse_row(fecha="2026-04-04", opens="09:00:00", closes="08:59:00")
 
-    assert (entry.opens_at.isoformat()[-6:], entry.closes_at.isoformat()[-6:]) == (
-        "-03:00",
-        "-04:00",
-    )
+    assert (f"{entry.opens_at:%z}", f"{entry.closes_at:%z}") == ("-0300", "-0400")
 
 
 @pytest.mark.parametrize(
@@ -74,6 +71,16 @@ def test_row_with_unusable_coordinates_stays_without_them(lat, lng):
     entry = parse_row(local_lat=lat, local_lng=lng)
 
     assert (entry.lat, entry.lng) == (None, None)
+
+
+def test_point_in_another_commune_is_unusable():
+    assert parse_row(comuna_nombre="PAINE", local_lat="-33.44", local_lng="-70.65").lat is None
+
+
+def test_point_in_a_distant_village_of_the_commune_is_usable():
+    entry = parse_row(comuna_nombre="DIEGO DE ALMAGRO", local_lat="-26.25", local_lng="-69.62")
+
+    assert entry.lat == -26.25
 
 
 def test_easter_island_coordinates_are_usable():
