@@ -116,5 +116,6 @@ def _find_period(rule: Rule, day: Day, hours: list[Hour]) -> tuple[datetime, dat
     if not times:
         return day.starts_at, day_end
     if rule.describes_preceding_hour:
-        return max(min(times) - ONE_HOUR, day.starts_at), max(times)
+        # The value at midnight counts toward this day, so its hour is the day's first.
+        times = [max(time - ONE_HOUR, day.starts_at) for time in times]
     return min(times), max(times) + ONE_HOUR

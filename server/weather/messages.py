@@ -6,7 +6,7 @@ from django.utils.translation import gettext_lazy
 
 from communes.catalog import Commune
 from core.formatting import format_number, format_time
-from weather.alerts import Alert
+from weather.alerts import ONE_DAY, Alert
 from weather.models import AlertType
 
 # WMO codes.
@@ -56,8 +56,8 @@ def describe_alert(alert: Alert, commune: Commune) -> tuple[str, str]:
 
 
 def _describe_period(alert: Alert, commune: Commune) -> str:
+    if alert.ends_at - alert.starts_at >= ONE_DAY:
+        return _("during the day")
     start = format_time(alert.starts_at, commune.time_zone)
     end = format_time(alert.ends_at, commune.time_zone)
-    if start == end:
-        return _("during the day")
     return _("between %(start)s and %(end)s") % {"start": start, "end": end}

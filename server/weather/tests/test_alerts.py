@@ -60,6 +60,14 @@ def test_gust_period_starts_an_hour_before_its_first_value():
     assert (alert.starts_at.hour, alert.ends_at.hour) == (14, 18)
 
 
+def test_gust_at_midnight_has_a_period_of_an_hour():
+    [alert] = derive_todays_alerts(
+        daily={"wind_gusts_10m_max": 80}, hourly={"wind_gusts_10m": {0: 80}}
+    )
+
+    assert (alert.starts_at.hour, alert.ends_at.hour) == (0, 1)
+
+
 def test_heat_period_includes_its_last_hour():
     [alert] = derive_todays_alerts(
         daily={"temperature_2m_max": 35}, hourly={"temperature_2m": {15: 34, 17: 35}}

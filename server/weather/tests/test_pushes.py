@@ -59,6 +59,14 @@ def test_push_is_in_the_language_of_the_device(receive_forecast):
     )
 
 
+def test_whole_day_alert_has_no_hours_when_daylight_saving_starts(receive_forecast, time_machine):
+    time_machine.move_to("2027-09-04T09:00:00-04:00")
+
+    receive_forecast(WIND_TODAY)
+
+    assert read_pushes()[0].body.endswith("durante el día.")
+
+
 def test_repeated_forecast_is_pushed_once(receive_forecast):
     receive_forecast(WIND_TODAY)
 
