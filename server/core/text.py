@@ -1,8 +1,13 @@
 import re
 import unicodedata
 
-# Spanish particles that stay in lower case inside a name.
-PARTICLES = {"a", "al", "con", "de", "del", "e", "en", "entre", "para", "por", "sin", "y"}
+# These match what `str.title` gets wrong. A Spanish particle stays in lower case between two words.
+PARTICLE_PATTERN = re.compile(
+    r"(?<=[^:] )(?<!Local )(?<!Lote )(?:A|Al|Con|De|Del|E|En|Entre|Para|Por|Sin|Y)(?= )"
+)
+# The endings of "Freddy's" and "1st".
+SUFFIX_PATTERN = re.compile(r"(?<=\w')S\b|(?<=\d)[A-Z][a-z]\b")
+ROMAN_NUMERAL_PATTERN = re.compile(r"\b(?=[IVX])(?i:X{0,3}(?:IX|IV|V?I{0,3}))\b")
 
 
 def fold_text(text: str) -> str:
@@ -18,7 +23,7 @@ def collapse_whitespace(text: str) -> str:
 
 def format_title_case(text: str) -> str:
     """Turn a provider's upper-case name into `Av. Pedro de Valdivia`."""
-    first_word, *words = collapse_whitespace(text).title().split(" ")
-    name = " ".join([first_word, *(w.lower() if w.lower() in PARTICLES else w for w in words)])
-    # `str.title` leaves Roman numerals as "Ii" and "Xxi".
-    return re.sub(r"\b[IVX][ivx]+\b", lambda numeral: numeral[0].upper(), name)
+    name = collapse_whitespace(text).title()
+    name = PARTICLE_PATTERN.sub(lambda particle: particle[0].lower(), name)
+    name = SUFFIX_PATTERN.sub(lambda suffix: suffix[0].lower(), name)
+    return ROMAN_NUMERAL_PATTERN.sub(lambda numeral: numeral[0].upper(), name)

@@ -1,5 +1,6 @@
 """Parses the three responses of Cinemark's JSON backend."""
 
+import re
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
@@ -23,6 +24,8 @@ from sources.parsing import (
 PENDING_RATING = "TBC"
 # A kind of seat inside a room, not a format of the screening.
 SEAT_TYPE = "DBOX"
+# Inside a title an article is in lower case, unlike in a place name such as "La Florida".
+ARTICLE_PATTERN = re.compile(r"(?<=\w )(?:El|La|Las|Los|Un|Una)(?= )")
 
 Row = dict[str, Any]
 
@@ -128,7 +131,8 @@ def _read_required_text(row: Row, key: str) -> str:
 
 
 def _read_title(row: Row, key: str) -> str:
-    return format_title_case(_read_required_text(row, key))
+    title = format_title_case(_read_required_text(row, key))
+    return ARTICLE_PATTERN.sub(lambda article: article[0].lower(), title)
 
 
 def _read_position(row: Row) -> Position | None:

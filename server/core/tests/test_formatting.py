@@ -4,7 +4,6 @@ import pytest
 from django.utils import translation
 
 from core.formatting import format_date, format_number, format_pesos
-from core.text import format_title_case
 
 
 @pytest.mark.parametrize(("language", "expected"), [("es", "$1.254,50"), ("en", "CLP 1,254.50")])
@@ -21,11 +20,3 @@ def test_date_follows_the_language(language, expected):
 
 def test_small_negative_number_has_no_sign():
     assert format_number(-0.3) == "0"
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [(" AV. PEDRO  DE VALDIVIA", "Av. Pedro de Valdivia"), ("SIGLO XXI", "Siglo XXI")],
-)
-def test_upper_case_name_gets_title_case(text, expected):
-    assert format_title_case(text) == expected

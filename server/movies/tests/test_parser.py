@@ -75,3 +75,9 @@ def test_garbled_row_leaves_the_others(fields):
 def test_unusable_body_is_a_failure(parse_body, body):
     with pytest.raises(ParseError):
         parse_body(body)
+
+
+def test_article_inside_a_title_is_in_lower_case():
+    [movie] = parse_movies(build_body(build_movie_row(title="PUDÚ: LA CASA DE LOS VIENTOS")))
+
+    assert movie.title == "Pudú: La Casa de los Vientos"
