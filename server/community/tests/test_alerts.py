@@ -100,3 +100,15 @@ def test_expiry_removes_the_inbox_entry(member, publish_post, time_machine):
     expire_posts()
 
     assert not Delivery.objects.exists()
+
+
+def test_inbox_omits_an_expired_post_before_the_job_runs(
+    member, publish_post, api_client, time_machine
+):
+    device_id = str(DeviceFactory(user=member).public_id)
+    publish_post()
+    time_machine.move_to(timezone.now() + timedelta(hours=24))
+
+    inbox = api_client.get(f"/devices/{device_id}/notifications", HTTP_X_DEVICE_ID=device_id)
+
+    assert inbox.json()["results"] == []
