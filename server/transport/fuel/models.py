@@ -33,6 +33,7 @@ class FuelMedian(models.Model):
     area_code = models.CharField(max_length=5)
     fuel_type = models.CharField(max_length=8, choices=FuelType)
     price = models.PositiveIntegerField()
+    updated_at = models.DateTimeField(auto_now=True)
 
     class Meta:
         constraints = (

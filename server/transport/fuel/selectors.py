@@ -29,18 +29,20 @@ class StationOffer:
 
 @dataclass(frozen=True)
 class FuelEstimate:
+    commune: Commune
     fuel_type: str
     # The area that `price` is the median of. Both are None when the region has no price.
     scope: EstimateScope | None
     price: int | None
     national_price: int
+    updated_at: datetime
     cheapest_offers: list[StationOffer]
 
 
 def get_fuel_estimates(commune: Commune) -> list[FuelEstimate]:
     area_codes = {EstimateScope.COMMUNE: commune.code, EstimateScope.REGION: commune.region_code}
     medians = {
-        (row.area_code, row.fuel_type): row.price
+        (row.area_code, row.fuel_type): row
         for row in FuelMedian.objects.filter(
             area_code__in=[*area_codes.values(), NATIONAL_AREA_CODE]
         )
@@ -49,17 +51,20 @@ def get_fuel_estimates(commune: Commune) -> list[FuelEstimate]:
 
     estimates = []
     for fuel_type in FuelType.values:
-        if (NATIONAL_AREA_CODE, fuel_type) not in medians:
+        national_median = medians.get((NATIONAL_AREA_CODE, fuel_type))
+        if national_median is None:
             continue
         scope = next(
             (key for key, code in area_codes.items() if (code, fuel_type) in medians), None
         )
         estimates.append(
             FuelEstimate(
+                commune=commune,
                 fuel_type=fuel_type,
                 scope=scope,
-                price=medians[area_codes[scope], fuel_type] if scope else None,
-                national_price=medians[NATIONAL_AREA_CODE, fuel_type],
+                price=medians[area_codes[scope], fuel_type].price if scope else None,
+                national_price=national_median.price,
+                updated_at=national_median.updated_at,
                 cheapest_offers=_find_cheapest_offers(distances_km, commune, fuel_type),
             )
         )

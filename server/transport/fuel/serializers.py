@@ -17,8 +17,11 @@ class FuelStationOfferSerializer(serializers.Serializer):
 
 
 class FuelPriceSerializer(serializers.Serializer):
+    region = serializers.CharField(source="commune.region_code")
+    city = serializers.CharField(source="commune.code")
     fuel_type = serializers.ChoiceField(FuelType.values)
     scope = serializers.ChoiceField([scope.value for scope in EstimateScope], allow_null=True)
     price_per_litre_clp = serializers.IntegerField(source="price", allow_null=True)
     national_price_per_litre_clp = serializers.IntegerField(source="national_price")
+    updated_at = serializers.DateTimeField(help_text="When the median was computed.")
     cheapest_stations = FuelStationOfferSerializer(source="cheapest_offers", many=True)

@@ -144,6 +144,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("price", models.PositiveIntegerField()),
+                ("updated_at", models.DateTimeField(auto_now=True)),
             ],
             options={
                 "constraints": [

@@ -53,10 +53,13 @@ def test_fuel_row_has_both_medians_and_its_stations(api_client):
 
     assert api_client.get("/fuel-prices?commune=13120").json()["data"] == [
         {
+            "region": "13",
+            "city": "13120",
             "fuelType": "diesel",
             "scope": "commune",
             "pricePerLitreClp": 1400,
             "nationalPricePerLitreClp": 1450,
+            "updatedAt": "2026-07-14T09:30:00-04:00",
             "cheapestStations": [
                 {
                     "id": 7,
