@@ -1,13 +1,17 @@
-from importlib import import_module
-from importlib.util import find_spec
+from assistant import responses as assistant
+from earthquakes import responses as earthquakes
+from indicators import responses as indicators
+from movies import responses as movies
+from news import responses as news
+from transport import responses as transport
+from weather import responses as weather
 
-from sources.tiles import HomeTile
-
-_APP_NAMES = ["earthquakes", "weather", "transport", "indicators", "movies", "news", "assistant"]
-_MODULES = [
-    import_module(f"{name}.responses") for name in _APP_NAMES if find_spec(f"{name}.responses")
-]
-
-HOME_TILES: list[HomeTile] = [
-    module.HOME_TILE for module in _MODULES if hasattr(module, "HOME_TILE")
+HOME_TILES = [
+    earthquakes.HOME_TILE,
+    weather.HOME_TILE,
+    transport.HOME_TILE,
+    indicators.HOME_TILE,
+    movies.HOME_TILE,
+    news.HOME_TILE,
+    assistant.HOME_TILE,
 ]

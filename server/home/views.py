@@ -1,11 +1,10 @@
 from django.http import HttpResponse
-from drf_spectacular.utils import extend_schema, inline_serializer
+from drf_spectacular.utils import inline_serializer
 from rest_framework.request import Request
 
-from communes.serializers import CommuneQuerySerializer
-from core.requests import get_request_language, validate_query
+from communes.requests import extend_commune_schema, get_query_commune
+from core.requests import get_request_language
 from core.response_cache import get_cached_response
-from core.serializers import ErrorSerializer
 from core.views import PublicView
 from home.tiles import HOME_TILES
 
@@ -16,11 +15,9 @@ HOME_SCHEMA = inline_serializer(
 
 
 class HomeView(PublicView):
-    @extend_schema(
-        parameters=[CommuneQuerySerializer], responses={200: HOME_SCHEMA, 400: ErrorSerializer}
-    )
+    @extend_commune_schema(HOME_SCHEMA)
     def get(self, request: Request) -> HttpResponse:
-        commune = validate_query(request, CommuneQuerySerializer)["commune"]
+        commune = get_query_commune(request)
         language = get_request_language(request)
         return get_cached_response(
             request,

@@ -1,6 +1,4 @@
-from collections.abc import Callable
 from datetime import timedelta
-from typing import Any
 
 from communes.catalog import Commune
 from movies.selectors import (
@@ -13,8 +11,9 @@ from movies.selectors import (
 from movies.serializers import CinemaCitySerializer, MovieListingSerializer, MoviesTileSerializer
 from movies.source import MOVIES_SOURCE, REFRESH_INTERVAL
 from sources.partitions import get_partition_state
-from sources.responses import SourceResponse, build_source_response
-from sources.serializers import SourceStateSerializer, build_response_schema
+from sources.responses import SourceResponse, build_source_response, build_state_response
+from sources.serializers import build_response_schema
+from sources.status import SourceState, get_source_state
 from sources.tiles import HomeTile
 
 TILE_MOVIE_COUNT = 3
@@ -29,9 +28,19 @@ CITIES_SCHEMA = build_response_schema(
 )
 
 
+def get_movies_state(commune: Commune) -> SourceState:
+    """Return the source's state for the cinemas in the city of `commune`."""
+    cinemas = get_cinemas(commune)
+    if not cinemas:
+        return get_source_state(MOVIES_SOURCE)
+    fetched_at = find_oldest_fetch_time(cinemas)
+    return get_partition_state(MOVIES_SOURCE, fetched_at=fetched_at, max_age=MAX_LISTING_AGE)
+
+
 def build_movies_response(commune: Commune) -> SourceResponse:
-    return _build_city_response(
-        commune, lambda: MovieListingSerializer(get_listings(commune), many=True).data
+    return build_state_response(
+        get_movies_state(commune),
+        lambda: MovieListingSerializer(get_listings(commune), many=True).data,
     )
 
 
@@ -47,21 +56,9 @@ def build_tile_response(commune: Commune) -> SourceResponse:
         return build_source_response(MOVIES_SOURCE, lambda: None)
     city = cities[0]
     tile = {"city": city, "movies": get_top_movies(city.commune, limit=TILE_MOVIE_COUNT)}
-    return _build_city_response(city.commune, lambda: MoviesTileSerializer(tile).data)
-
-
-def _build_city_response(commune: Commune, serialize_data: Callable[[], Any]) -> SourceResponse:
-    """Like `build_source_response`, with the state of the cinemas in the city of `commune`."""
-    cinemas = get_cinemas(commune)
-    if not cinemas:
-        return build_source_response(MOVIES_SOURCE, serialize_data)
-    state = get_partition_state(
-        MOVIES_SOURCE, fetched_at=find_oldest_fetch_time(cinemas), max_age=MAX_LISTING_AGE
+    return build_state_response(
+        get_movies_state(city.commune), lambda: MoviesTileSerializer(tile).data
     )
-    return {
-        "data": serialize_data() if state.fetched_at else None,
-        "source": SourceStateSerializer(state).data,
-    }
 
 
 HOME_TILE = HomeTile(

@@ -1,11 +1,8 @@
 from django.http import HttpResponse
-from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
-from communes.serializers import CommuneQuerySerializer
-from core.requests import validate_query
+from communes.requests import extend_commune_schema, get_query_commune
 from core.response_cache import get_cached_response
-from core.serializers import ErrorSerializer
 from core.views import PublicView
 from movies.responses import (
     CITIES_SCHEMA,
@@ -17,11 +14,9 @@ from movies.source import MOVIES_SOURCE
 
 
 class MoviesView(PublicView):
-    @extend_schema(
-        parameters=[CommuneQuerySerializer], responses={200: MOVIES_SCHEMA, 400: ErrorSerializer}
-    )
+    @extend_commune_schema(MOVIES_SCHEMA)
     def get(self, request: Request) -> HttpResponse:
-        commune = validate_query(request, CommuneQuerySerializer)["commune"]
+        commune = get_query_commune(request)
         return get_cached_response(
             request,
             key=f"movies:{commune.code}",
@@ -31,11 +26,9 @@ class MoviesView(PublicView):
 
 
 class CinemaCitiesView(PublicView):
-    @extend_schema(
-        parameters=[CommuneQuerySerializer], responses={200: CITIES_SCHEMA, 400: ErrorSerializer}
-    )
+    @extend_commune_schema(CITIES_SCHEMA)
     def get(self, request: Request) -> HttpResponse:
-        commune = validate_query(request, CommuneQuerySerializer)["commune"]
+        commune = get_query_commune(request)
         return get_cached_response(
             request,
             key=f"cinema-cities:{commune.code}",

@@ -4,19 +4,8 @@ from django.utils import timezone
 from holidays import country_holidays
 
 MONTH_PREFIXES = [
-    "ene",
-    "feb",
-    "mar",
-    "abr",
-    "may",
-    "jun",
-    "jul",
-    "ago",
-    "sep",
-    "oct",
-    "nov",
-    "dic",
-]
+    "ene", "feb", "mar", "abr", "may", "jun", "jul", "ago", "sep", "oct", "nov", "dic",
+]  # fmt: skip
 
 
 def is_public_holiday(day: date) -> bool:

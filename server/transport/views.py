@@ -3,22 +3,17 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
-from communes.serializers import CommuneQuerySerializer
-from core.requests import validate_query
+from communes.requests import extend_commune_schema, get_query_commune
 from core.response_cache import get_cached_response
-from core.serializers import ErrorSerializer
 from core.views import PublicView
 from transport import responses
 from transport.source import FUEL_SOURCE, RESTRICTIONS_SOURCE, SUBWAY_SOURCE, TRAFFIC_SOURCE
 
 
 class FuelPricesView(PublicView):
-    @extend_schema(
-        parameters=[CommuneQuerySerializer],
-        responses={200: responses.FUEL_SCHEMA, 400: ErrorSerializer},
-    )
+    @extend_commune_schema(responses.FUEL_SCHEMA)
     def get(self, request: Request) -> HttpResponse:
-        commune = validate_query(request, CommuneQuerySerializer)["commune"]
+        commune = get_query_commune(request)
         return get_cached_response(
             request,
             key=f"fuel:{commune.code}",

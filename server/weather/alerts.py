@@ -1,121 +1,61 @@
-"""Derives alerts from a forecast. Every threshold is inclusive, and a null value is no alert."""
+"""The extreme weather rule: each alert is pushed once, and a type at most once a day."""
 
-from dataclasses import dataclass
-from datetime import date, datetime, timedelta
-from enum import StrEnum
+from datetime import date, datetime, time
 
-from weather.forecast import Day, Hour
-from weather.models import AlertType
+from django.utils import timezone
+from django.utils.translation import gettext as _
 
-ONE_HOUR = timedelta(hours=1)
-ONE_DAY = timedelta(days=1)
+from communes.catalog import Commune
+from notifications.alerts import AlertKind, Audience, Message, record_alert
+from weather.messages import describe_alert
+from weather.models import AlertAnnouncement
+from weather.selectors import Snapshot
+from weather.thresholds import ONE_DAY, Alert
 
-
-class Severity(StrEnum):
-    MODERATE = "moderate"
-    SEVERE = "severe"
-
-
-@dataclass(frozen=True, kw_only=True)
-class Alert:
-    type: AlertType
-    severity: Severity
-    date: date
-    # The day's extreme in mm, km/h or °C, or its WMO code for a storm.
-    value: float
-    starts_at: datetime
-    ends_at: datetime
+# A new day enters the alert horizon at midnight; its alerts wait until people are awake.
+EARLIEST_ADVANCE_NOTICE = time(7)
 
 
-@dataclass(frozen=True, kw_only=True)
-class Rule:
-    # The field of Day that raises the alert.
-    day_field: str
-    threshold: float
-    severe_threshold: float
-    # The field of Hour that gives the alert's start and end.
-    hour_field: str
-    hour_threshold: float
-    describes_preceding_hour: bool = False
-    is_lower_bound: bool = False
+def record_weather_alerts(snapshots: list[Snapshot]) -> None:
+    for snapshot in snapshots:
+        now = timezone.localtime(timezone=snapshot.commune.time_zone)
+        for alert in snapshot.alerts:
+            is_due = alert.date == now.date() or now.time() >= EARLIEST_ADVANCE_NOTICE
+            if is_due and _claim_push(alert, snapshot.commune, push_date=now.date()):
+                _record_push(alert, snapshot.commune, push_date=now.date())
 
-    def reaches(self, value: float | None, threshold: float) -> bool:
-        if value is None:
-            return False
-        return value <= threshold if self.is_lower_bound else value >= threshold
+    AlertAnnouncement.objects.filter(alert_date__lt=timezone.localdate() - ONE_DAY).delete()
 
 
-RULES = {
-    AlertType.STORM: Rule(
-        day_field="weather_code",
-        threshold=95,
-        severe_threshold=97,
-        hour_field="weather_code",
-        hour_threshold=95,
-    ),
-    AlertType.RAIN: Rule(
-        day_field="rain_mm",
-        threshold=30,
-        severe_threshold=60,
-        hour_field="rain_mm",
-        hour_threshold=0.5,
-        describes_preceding_hour=True,
-    ),
-    AlertType.WIND: Rule(
-        day_field="gust_kmh",
-        threshold=70,
-        severe_threshold=100,
-        hour_field="gust_kmh",
-        hour_threshold=70,
-        describes_preceding_hour=True,
-    ),
-    AlertType.HEAT: Rule(
-        day_field="max_c", threshold=34, severe_threshold=38, hour_field="temp_c", hour_threshold=34
-    ),
-    AlertType.COLD: Rule(
-        day_field="min_c",
-        threshold=-2,
-        severe_threshold=-8,
-        hour_field="temp_c",
-        hour_threshold=-2,
-        is_lower_bound=True,
-    ),
-}
+def _claim_push(alert: Alert, commune: Commune, *, push_date: date) -> bool:
+    """Return False if `alert` was pushed before, or another of its type was on `push_date`."""
+    announcements = AlertAnnouncement.objects.filter(commune_code=commune.code, type=alert.type)
+    if announcements.filter(push_date=push_date).exists():
+        return False
+    _announcement, is_new = announcements.get_or_create(
+        commune_code=commune.code,
+        type=alert.type,
+        alert_date=alert.date,
+        defaults={"push_date": push_date},
+    )
+    return is_new
 
 
-def derive_alerts(day: Day, hours: list[Hour]) -> list[Alert]:
-    alerts = []
-    for alert_type, rule in RULES.items():
-        value = getattr(day, rule.day_field)
-        if not rule.reaches(value, rule.threshold):
-            continue
-        is_severe = rule.reaches(value, rule.severe_threshold)
-        starts_at, ends_at = _find_period(rule, day, hours)
-        alerts.append(
-            Alert(
-                type=alert_type,
-                severity=Severity.SEVERE if is_severe else Severity.MODERATE,
-                date=day.date,
-                value=value,
-                starts_at=starts_at,
-                ends_at=ends_at,
-            )
-        )
-    return alerts
+def _record_push(alert: Alert, commune: Commune, *, push_date: date) -> None:
+    # The text says "today" or "tomorrow", which is false after midnight.
+    midnight = datetime.combine(push_date + ONE_DAY, time.min, commune.time_zone)
+    record_alert(
+        kind=AlertKind.EXTREME_WEATHER,
+        event_key=f"extreme-weather:{commune.code}:{alert.type}:{push_date}",
+        expires_at=min(alert.ends_at, midnight),
+        path="weather",
+        audience=Audience(commune_codes=[commune.code]),
+        render_message=lambda commune: _render_message(alert, commune),
+    )
 
 
-def _find_period(rule: Rule, day: Day, hours: list[Hour]) -> tuple[datetime, datetime]:
-    """Return the span of the hours that meet `rule`, or the whole day when none is known."""
-    day_end = day.starts_at + ONE_DAY
-    times = [
-        hour.time
-        for hour in hours
-        if day.starts_at <= hour.time < day_end
-        and rule.reaches(getattr(hour, rule.hour_field), rule.hour_threshold)
-    ]
-    if not times:
-        return day.starts_at, day_end
-    if rule.describes_preceding_hour:
-        # The value at midnight counts toward this day, so its hour is the day's first.
-        times = [max(time - ONE_HOUR, day.starts_at) for time in times]
-    return min(times), max(times) + ONE_HOUR
+def _render_message(alert: Alert, commune: Commune) -> Message:
+    title, text = describe_alert(alert, commune)
+    return Message(
+        title=_("%(alert)s in %(commune)s") % {"alert": title, "commune": commune.name}, body=text
+    )

@@ -6,8 +6,8 @@ from django.utils.translation import gettext_lazy
 
 from communes.catalog import Commune
 from core.formatting import format_number, format_time
-from weather.alerts import ONE_DAY, Alert
 from weather.models import AlertType
+from weather.thresholds import ONE_DAY, Alert
 
 # WMO codes.
 CONDITION_NAMES = [

@@ -1,7 +1,7 @@
 from communes.catalog import Commune
 from sources.partitions import get_partition_state
-from sources.responses import SourceResponse
-from sources.serializers import SourceStateSerializer, build_response_schema
+from sources.responses import SourceResponse, build_state_response
+from sources.serializers import build_response_schema
 from sources.status import SourceState
 from sources.tiles import HomeTile
 from weather.selectors import MAX_FORECAST_AGE, Snapshot, find_snapshot
@@ -21,10 +21,9 @@ def get_weather_state(snapshot: Snapshot | None) -> SourceState:
 
 def build_weather_response(commune: Commune) -> SourceResponse:
     snapshot = find_snapshot(commune)
-    return {
-        "data": WeatherSnapshotSerializer(snapshot).data if snapshot else None,
-        "source": SourceStateSerializer(get_weather_state(snapshot)).data,
-    }
+    return build_state_response(
+        get_weather_state(snapshot), lambda: WeatherSnapshotSerializer(snapshot).data
+    )
 
 
 HOME_TILE = HomeTile(

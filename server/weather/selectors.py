@@ -6,9 +6,9 @@ from itertools import pairwise
 from django.utils import timezone
 
 from communes.catalog import Commune, get_commune, get_communes
-from weather.alerts import ONE_DAY, ONE_HOUR, Alert, derive_alerts
 from weather.forecast import Day, Hour
 from weather.models import CommuneForecast
+from weather.thresholds import ONE_DAY, ONE_HOUR, Alert, derive_alerts
 
 # Every commune is renewed within two hours; the rest is a margin for retries.
 MAX_FORECAST_AGE = timedelta(hours=3)

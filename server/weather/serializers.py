@@ -2,8 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from weather.alerts import Severity
 from weather.models import AlertType
+from weather.thresholds import Severity
 
 
 class WeatherHourSerializer(serializers.Serializer):

@@ -1,9 +1,9 @@
 from django.db import transaction
 from django.utils import timezone
 
+from weather.alerts import record_weather_alerts
 from weather.forecast import Forecast
 from weather.models import CommuneForecast
-from weather.pushes import push_alerts
 from weather.selectors import get_current_snapshots
 
 
@@ -25,4 +25,4 @@ def store_forecasts(forecasts: dict[str, Forecast]) -> None:
         unique_fields=["commune_code"],
         update_fields=["fetched_at", "hours", "days"],
     )
-    push_alerts(get_current_snapshots(forecasts.keys()))
+    record_weather_alerts(get_current_snapshots(forecasts.keys()))

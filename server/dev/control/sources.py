@@ -6,7 +6,7 @@ from django.urls import path
 from django.views.decorators.http import require_http_methods, require_POST
 
 from dev.upstream.faults import FAULT_NAMES, active_faults
-from sources.registry import get_sources
+from sources.registry import Source, get_sources
 from sources.services import refresh_source
 from sources.status import get_source_state
 
@@ -28,8 +28,14 @@ def update_fault(request: HttpRequest, provider_key: str) -> JsonResponse:
 
 @require_POST
 def force_refresh(request: HttpRequest, source_name: str) -> JsonResponse:
-    """Refresh a source and respond when it is stored."""
-    source = get_sources()[source_name]
+    source = get_sources().get(source_name)
+    if source is None:
+        return JsonResponse({"detail": f"unknown source {source_name}"}, status=404)
+    return refresh_and_respond(source)
+
+
+def refresh_and_respond(source: Source) -> JsonResponse:
+    """Refresh `source` and respond when it is stored."""
     refresh_source(source=source, force=True)
     return JsonResponse({"isAvailable": get_source_state(source).is_available})
 

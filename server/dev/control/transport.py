@@ -7,12 +7,10 @@ from django.http import HttpRequest, JsonResponse
 from django.urls import path
 from django.views.decorators.http import require_http_methods
 
+from dev.control.sources import refresh_and_respond
 from dev.upstream.providers.restrictions import declared_episodes
 from dev.upstream.providers.subway import LINE_STATES, STATION_NAMES, LineCondition, line_conditions
 from dev.upstream.providers.traffic import Notice, added_notices
-from sources.registry import Source
-from sources.services import refresh_source
-from sources.status import get_source_state
 from transport.restrictions.models import Episode, EpisodeLevel
 from transport.source import RESTRICTIONS_SOURCE, SUBWAY_SOURCE, TRAFFIC_SOURCE
 
@@ -26,13 +24,13 @@ def update_subway_line(request: HttpRequest, line: str) -> JsonResponse:
     line_conditions[line] = LineCondition(
         body["state"], body.get("message", ""), tuple(body.get("closedStations", ()))
     )
-    return _refresh_and_respond(SUBWAY_SOURCE)
+    return refresh_and_respond(SUBWAY_SOURCE)
 
 
 @require_http_methods(["DELETE"])
 def reset_subway(request: HttpRequest) -> JsonResponse:
     line_conditions.clear()
-    return _refresh_and_respond(SUBWAY_SOURCE)
+    return refresh_and_respond(SUBWAY_SOURCE)
 
 
 @require_http_methods(["POST", "DELETE"])
@@ -44,7 +42,7 @@ def update_traffic_incidents(request: HttpRequest) -> JsonResponse:
         added_notices.append(Notice(body.get("place", ""), body["text"]))
     else:
         return _reject_request("text is required")
-    return _refresh_and_respond(TRAFFIC_SOURCE)
+    return refresh_and_respond(TRAFFIC_SOURCE)
 
 
 @require_http_methods(["PUT", "DELETE"])
@@ -62,12 +60,7 @@ def update_pollution_episode(request: HttpRequest, iso_date: str) -> JsonRespons
         declared_episodes[day] = level
     else:
         return _reject_request(f"level must be one of {EpisodeLevel.values}")
-    return _refresh_and_respond(RESTRICTIONS_SOURCE)
-
-
-def _refresh_and_respond(source: Source) -> JsonResponse:
-    refresh_source(source=source, force=True)
-    return JsonResponse({"isAvailable": get_source_state(source).is_available})
+    return refresh_and_respond(RESTRICTIONS_SOURCE)
 
 
 def _reject_request(detail: str) -> JsonResponse:

@@ -14,7 +14,7 @@ from transport.subway.models import LineState, SubwayLine
 SERVICE_HOURS_MARGIN = timedelta(minutes=10)
 
 
-def announce_state_changes() -> None:
+def record_subway_alert() -> None:
     """Record one alert for all the lines whose state changed since it was last announced."""
     now = timezone.now()
     today = timezone.localdate(now)

@@ -2,7 +2,7 @@ from dataclasses import asdict
 
 from django.utils import timezone
 
-from transport.subway.alerts import announce_state_changes
+from transport.subway.alerts import record_subway_alert
 from transport.subway.models import SubwayLine
 from transport.subway.parser import ReportedLine
 
@@ -27,4 +27,4 @@ def store_lines(lines: list[ReportedLine]) -> None:
         unique_fields=["name"],
         update_fields=["state", "message", "stations", "updated_at"],
     )
-    announce_state_changes()
+    record_subway_alert()

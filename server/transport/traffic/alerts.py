@@ -12,7 +12,7 @@ from transport.traffic.models import TrafficAlert, TrafficCategory
 URGENT_CATEGORIES = (TrafficCategory.INCIDENT, TrafficCategory.ROAD_CLOSURE)
 
 
-def announce_new_alerts(new_alerts: list[TrafficAlert]) -> None:
+def record_street_alerts(new_alerts: list[TrafficAlert]) -> None:
     for alert in new_alerts:
         # Without a time, the item is old or comes from a first import.
         if alert.has_time and alert.category in URGENT_CATEGORIES:

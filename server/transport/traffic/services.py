@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from sources.models import ProviderStatus
 from transport.dates import build_santiago_time
-from transport.traffic.alerts import announce_new_alerts
+from transport.traffic.alerts import record_street_alerts
 from transport.traffic.models import TrafficAlert
 from transport.traffic.reports import TrafficReport
 
@@ -36,7 +36,7 @@ def store_reports(provider_key: str, reports: list[TrafficReport]) -> None:
         update_fields=REVISABLE_FIELDS,
     )
     stored_alerts.filter(last_listed_at__lt=now - UNLISTED_RETENTION).delete()
-    announce_new_alerts([alert for alert in alerts_by_id.values() if alert.id not in known_ids])
+    record_street_alerts([alert for alert in alerts_by_id.values() if alert.id not in known_ids])
 
 
 def _build_alert(
