@@ -39,6 +39,7 @@ def push_daily_weather() -> None:
         record_alert(
             kind=AlertKind.DAILY_WEATHER,
             event_key=f"daily-weather:{snapshot.commune.code}:{day.date}",
+            dedupe_key=f"daily-weather:{day.date}",
             expires_at=_get_push_time(snapshot.commune) + LIFETIME,
             path="weather",
             audience=Audience(commune_codes=[snapshot.commune.code]),

@@ -47,6 +47,8 @@ def _record_push(alert: Alert, commune: Commune, *, push_date: date) -> None:
     record_alert(
         kind=AlertKind.EXTREME_WEATHER,
         event_key=f"extreme-weather:{commune.code}:{alert.type}:{push_date}",
+        # A device that changes commune must not get the type again.
+        dedupe_key=f"extreme-weather:{alert.type}:{push_date}",
         expires_at=min(alert.ends_at, midnight),
         path="weather",
         audience=Audience(commune_codes=[commune.code]),

@@ -49,11 +49,31 @@ def test_push_is_sent_once_a_day(run_task_at):
     assert len(read_pushes()) == 1
 
 
-def test_push_follows_the_zone_of_the_commune(run_task_at):
-    create_subscriber("13120")
-    create_subscriber("12101")
+@pytest.mark.parametrize(
+    ("commune_code", "offset"),
+    [("13120", "-04:00"), ("11101", "-03:00"), ("12101", "-03:00"), ("05201", "-06:00")],
+    ids=["Santiago", "Aysén", "Magallanes", "Easter Island"],
+)
+@pytest.mark.parametrize(("clock", "expected_count"), [("07:29", 0), ("07:30", 1)])
+def test_push_follows_the_zone_of_the_commune(
+    run_task_at, time_machine, commune_code, offset, clock, expected_count
+):
+    time_machine.move_to(f"2026-07-14T06:00:00{offset}")
+    create_subscriber(commune_code)
 
+    run_task_at(f"2026-07-14T{clock}:00{offset}")
+
+    assert len(read_pushes()) == expected_count
+
+
+def test_push_is_not_repeated_to_a_device_that_changes_zone(run_task_at):
+    create_forecast("13120")
+    device = create_subscriber("12101")
     run_task_at("2026-07-14T07:30:00-03:00")
+    device.commune_code = "13120"
+    device.save()
+
+    run_task_at("2026-07-14T07:30:00-04:00")
 
     assert [push.event_key for push in read_pushes()] == ["daily-weather:12101:2026-07-14"]
 

@@ -81,6 +81,16 @@ def test_type_is_pushed_at_most_once_a_day(receive_forecast):
     assert read_titles() == ["Viento fuerte hoy en Ñuñoa"]
 
 
+def test_type_is_not_repeated_to_a_device_that_changes_commune(receive_forecast, device):
+    receive_forecast(WIND_TODAY)
+    device.commune_code = "13101"
+    device.save()
+
+    receive_forecast(WIND_TODAY, commune_code="13101")
+
+    assert read_titles() == ["Viento fuerte hoy en Ñuñoa"]
+
+
 def test_each_type_has_its_own_push(receive_forecast):
     receive_forecast({**WIND_TODAY, "precipitation_sum": [30]})
 

@@ -1,6 +1,6 @@
 """Stand-in for MINSAL's list of on-duty pharmacies. The pharmacies are fictional."""
 
-from datetime import date
+from datetime import date, timedelta
 from random import Random
 
 from django.http import HttpRequest, JsonResponse
@@ -58,27 +58,31 @@ def build_row(commune: Commune, slot: int, day: date, hours: tuple[str, str]) ->
     }
 
 
-def build_commune_rows(commune: Commune, today: date) -> list[dict[str, str]]:
+def build_commune_rows(commune: Commune, day: date) -> list[dict[str, str]]:
     # The duty rotates among seven pharmacies.
-    rotating_slot = today.weekday()
+    rotating_slot = day.weekday()
     if commune.population < PERMANENT_MIN_POPULATION:
         hours = OVERNIGHT if int(commune.code) % 2 else DAYTIME
-        return [build_row(commune, rotating_slot, today, hours)]
+        return [build_row(commune, rotating_slot, day, hours)]
 
-    half_year_start = date(today.year, 1 if today.month < 7 else 7, 1)
+    half_year_start = date(day.year, 1 if day.month < 7 else 7, 1)
     return [
-        build_row(commune, rotating_slot, today, OVERNIGHT),
+        build_row(commune, rotating_slot, day, OVERNIGHT),
         build_row(commune, 7, half_year_start, ALL_DAY),
-        build_row(commune, 8, today, EVENING),
+        build_row(commune, 8, day, EVENING),
     ]
 
 
 def serve_shifts(request: HttpRequest) -> JsonResponse:
+    now = timezone.localtime()
+    # Until the overnight shifts end, a stack that has just started needs yesterday's rows too.
+    days = [now.date()] if now.hour >= 9 else [now.date() - timedelta(days=1), now.date()]
     rows = [
         row
+        for day in days
         for commune in get_communes().values()
         if commune.population >= MIN_POPULATION and commune.code != OMITTED_COMMUNE_CODE
-        for row in build_commune_rows(commune, timezone.localdate())
+        for row in build_commune_rows(commune, day)
     ]
     return JsonResponse(rows, safe=False)
 
