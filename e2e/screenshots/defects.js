@@ -1,4 +1,5 @@
 // Each function runs in the page, so none can use a value from this module's scope.
+// Maps are skipped: their edges cut markers, and each pin has an equivalent row in a list.
 
 /** Finds translation keys, placeholders and missing values in text and accessible names. */
 function findRawText(subjects) {
@@ -61,7 +62,8 @@ function findClippedText() {
         const range = new Range();
         range.setStart(node, match.index);
         range.setEnd(node, match.index + match[0].length);
-        return range.getClientRects().length > 1;
+        const lineTops = [...range.getClientRects()].map(({ top }) => top);
+        return new Set(lineTops).size > 1;
       }),
     );
   }
@@ -72,7 +74,9 @@ function findClippedText() {
     "broken word": hasBrokenWord,
   };
   return [...document.querySelectorAll("[dir=auto]:not(input, textarea)")]
-    .filter((element) => !element.closest("[aria-hidden=true]"))
+    .filter(
+      (element) => !element.closest("[aria-hidden=true], [data-testid=map]"),
+    )
     .filter((element) => element.checkVisibility({ opacityProperty: true }))
     .flatMap((element) =>
       Object.entries(checks)
@@ -105,7 +109,9 @@ function findFaultyControls() {
   }
 
   return [...document.querySelectorAll(SELECTOR)]
-    .filter((element) => !element.closest("[aria-hidden=true]"))
+    .filter(
+      (element) => !element.closest("[aria-hidden=true], [data-testid=map]"),
+    )
     .filter((element) => element.checkVisibility())
     .filter((element) => element.offsetWidth > 0)
     .flatMap(listFaults);

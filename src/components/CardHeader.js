@@ -20,11 +20,12 @@ export default function CardHeader({ icon, title, caption, trailing }) {
           {title}
         </Text>
       </View>
-      {trailing ?? (
-        <Text variant="caption" color="secondaryText">
-          {caption}
-        </Text>
-      )}
+      {trailing ??
+        (caption ? (
+          <Text variant="caption" color="secondaryText">
+            {caption}
+          </Text>
+        ) : null)}
     </View>
   );
 }

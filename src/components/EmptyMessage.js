@@ -22,7 +22,12 @@ export default function EmptyMessage({
       <View style={styles.circle}>
         <Icon name={icon} size={48} />
       </View>
-      <Text role="heading" variant="title" style={styles.centered}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={1.6}
+        style={styles.centered}
+      >
         {title}
       </Text>
       <Text color="secondaryText" style={styles.centered}>

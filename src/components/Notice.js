@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import useHasLargeText from "~/hooks/useHasLargeText";
 import { radii, spacing, useTheme } from "~/theme";
 
 import Icon from "./Icon";
@@ -16,6 +17,8 @@ export default function Notice({
   ...props
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const iconElement = <Icon name={icon} size={title ? 24 : 20} color={tone} />;
   const Container = props.onPress ? Touchable : View;
 
   return (
@@ -23,8 +26,9 @@ export default function Notice({
       style={[styles.notice, { backgroundColor: colors.tones[tone].fill }]}
       {...props}
     >
-      <Icon name={icon} size={title ? 24 : 20} color={tone} />
+      {!hasLargeText && iconElement}
       <View style={styles.content}>
+        {hasLargeText && iconElement}
         {title && (
           <Text variant="rowTitle" color={tone}>
             {title}

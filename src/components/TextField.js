@@ -20,7 +20,8 @@ export default function TextField({ label, errorText, helperText, ...props }) {
         outlineColor={colors.control}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
-        maxFontSizeMultiplier={2}
+        // Paper's field has a fixed height, which clips its label above this size.
+        maxFontSizeMultiplier={1.4}
         {...props}
       />
       {message ? (

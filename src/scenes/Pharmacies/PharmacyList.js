@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { openUrl } from "~/adapters/systemActions";
 import EmptyMessage from "~/components/EmptyMessage";
+import RecyclingList from "~/components/RecyclingList";
 import Text from "~/components/Text";
 import ScrollContent from "~/containers/ScrollContent";
 import SourceFooter from "~/containers/SourceFooter";
@@ -44,7 +44,7 @@ export default function PharmacyList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       testID="pharmacies-list"
       data={pharmacies}
       keyExtractor={({ id }) => id}

@@ -19,7 +19,7 @@ function DetailCard({ icon, title, value, note, noteColor = "secondaryText" }) {
       accessible
       style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
-      <CardHeader icon={icon} title={title} trailing={false} />
+      <CardHeader icon={icon} title={title} />
       <Text variant="title">{value || "–"}</Text>
       <Text variant="caption" color={noteColor}>
         {note}
