@@ -49,4 +49,5 @@ HOME_TILE = HomeTile(
     schema=EARTHQUAKES_SCHEMA,
     tags=(EARTHQUAKES_SOURCE.name,),
     build_response=lambda commune, language: build_earthquakes_response(language),
+    build_cache_key=lambda commune, language: language,
 )

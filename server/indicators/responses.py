@@ -21,4 +21,5 @@ HOME_TILE = HomeTile(
     schema=INDICATORS_SCHEMA,
     tags=(INDICATORS_SOURCE.name,),
     build_response=lambda commune, language: build_indicators_response(),
+    build_cache_key=lambda commune, language: "",
 )

@@ -66,4 +66,5 @@ HOME_TILE = HomeTile(
     schema=build_response_schema("MoviesTileResponse", MoviesTileSerializer(allow_null=True)),
     tags=(MOVIES_SOURCE.name,),
     build_response=lambda commune, language: build_tile_response(commune),
+    build_cache_key=lambda commune, language: commune.code,
 )

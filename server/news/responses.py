@@ -30,4 +30,5 @@ HOME_TILE = HomeTile(
     ),
     tags=(NEWS_SOURCE.name,),
     build_response=lambda commune, language: build_tile_response(),
+    build_cache_key=lambda commune, language: "",
 )

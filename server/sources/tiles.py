@@ -17,3 +17,7 @@ class HomeTile:
     tags: tuple[str, ...]
     # Takes the commune and the language. Returns None where the tile does not apply.
     build_response: Callable[[Commune, str], SourceResponse | None]
+    # Takes the same arguments. Calls with an equal key share one cached response.
+    build_cache_key: Callable[[Commune, str], str] = lambda commune, language: (
+        f"{commune.code}:{language}"
+    )

@@ -63,4 +63,5 @@ HOME_TILE = HomeTile(
     build_response=lambda commune, language: (
         build_subway_response() if commune.is_greater_santiago else None
     ),
+    build_cache_key=lambda commune, language: str(commune.is_greater_santiago),
 )

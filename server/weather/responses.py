@@ -31,4 +31,5 @@ HOME_TILE = HomeTile(
     schema=WEATHER_SCHEMA,
     tags=(WEATHER_SOURCE.name,),
     build_response=lambda commune, language: build_weather_response(commune),
+    build_cache_key=lambda commune, language: commune.code,
 )

@@ -4,8 +4,15 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
 import pytest
+from redis import RedisError
 
-from core.response_cache import get_cached_response, invalidate_tag
+from core.redis import get_redis_client
+from core.response_cache import (
+    ResponsePart,
+    get_cached_response,
+    get_composed_response,
+    invalidate_tag,
+)
 
 
 @pytest.fixture
@@ -62,3 +69,41 @@ def test_concurrent_requests_build_once(get_response, build_body):
         list(executor.map(lambda _: get_response(), range(8)))
 
     assert build_body.call_count == 1
+
+
+@pytest.fixture
+def get_composed(rf, build_body):
+    parts = [
+        ResponsePart(name="daily_weather", key="", tags=["weather"], build_value=build_body),
+        ResponsePart(name="news", key="", tags=["news"], build_value=lambda: None),
+    ]
+    return lambda key="test": get_composed_response(rf.get("/"), key=key, parts=parts)
+
+
+def test_composed_body_is_an_object_of_its_parts(get_composed):
+    assert get_composed().content == b'{"dailyWeather":{"rainProb":70},"news":null}'
+
+
+@pytest.mark.parametrize(("tag", "expected_build_count"), [("weather", 2), ("news", 1)])
+def test_only_its_own_tag_renews_a_part(get_composed, build_body, tag, expected_build_count):
+    get_composed()
+
+    invalidate_tag(tag)
+    get_composed()
+
+    assert build_body.call_count == expected_build_count
+
+
+def test_composed_responses_share_a_part(get_composed, build_body):
+    get_composed(key="first")
+
+    get_composed(key="second")
+
+    assert build_body.call_count == 1
+
+
+def test_composed_body_is_the_same_without_redis(get_composed, monkeypatch):
+    expected_content = get_composed().content
+    monkeypatch.setattr(get_redis_client(), "mget", Mock(side_effect=RedisError))
+
+    assert get_composed().content == expected_content
