@@ -44,7 +44,11 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // With limited access, iOS would otherwise ask to change the selection after each launch.
+      PHPhotoLibraryPreventAutomaticLimitedAccessAlert: true,
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 
+import useAnnouncement from "~/hooks/useAnnouncement";
 import { hideToast, useToastStore } from "~/stores/toast";
 import { radii } from "~/theme";
 
@@ -14,6 +15,7 @@ export default function Toast() {
   const keyboardHeight = useKeyboardState((state) =>
     state.isVisible ? state.height : 0,
   );
+  useAnnouncement(isVisible ? message : null);
 
   return (
     <Snackbar
@@ -21,6 +23,7 @@ export default function Toast() {
       key={toastCount}
       testID="toast"
       visible={isVisible}
+      accessibilityLiveRegion="none"
       duration={DURATION_MS}
       onDismiss={hideToast}
       wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}

@@ -18,7 +18,9 @@ export function formatTime(instant, timeZone) {
     minute: "2-digit",
     hourCycle: "h23",
   };
-  return getDateFormatter("en-GB", options).format(new Date(instant));
+  const time = getDateFormatter("en-GB", options).format(new Date(instant));
+  // For `h23`, Hermes on Android requests ICU's `kk` pattern, which counts from 01 to 24.
+  return time.replace(/^24/, "00");
 }
 
 /** Formats a `YYYY-MM-DD` date, which belongs to no time zone. */

@@ -8,10 +8,14 @@ const RECENT_FIX = { maxAge: 2 * MINUTE_MS, requiredAccuracy: 500 };
 const OLDER_FIX = { maxAge: 60 * MINUTE_MS };
 
 /** Resolves with null after FIX_TIMEOUT_MS: `getCurrentPositionAsync` has no timeout. */
-function requestFix() {
+function requestFix({ shouldPrompt }) {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      // Closing Android's accuracy dialog resumes the app, which reads the position again.
+      mayShowUserSettingsDialog: shouldPrompt,
+    })
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
@@ -28,7 +32,7 @@ async function readFix({ shouldPrompt }) {
 
   const fix =
     (await Location.getLastKnownPositionAsync(RECENT_FIX)) ??
-    (await requestFix()) ??
+    (await requestFix({ shouldPrompt })) ??
     (await Location.getLastKnownPositionAsync(OLDER_FIX));
   return fix
     ? { position: { lat: fix.coords.latitude, lng: fix.coords.longitude } }

@@ -8,6 +8,7 @@ jest.mock("expo-location", () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
 }));
 
 beforeEach(() => {
@@ -57,3 +58,27 @@ test("gives up on a fix that never arrives", async () => {
 
   expect(await outcome).toEqual({ failure: "unavailable" });
 });
+
+test("uses an older fix when no new one is available", async () => {
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error("No provider"));
+  Location.getLastKnownPositionAsync
+    .mockResolvedValueOnce(null)
+    .mockResolvedValueOnce({ coords: { latitude: -53.1, longitude: -70.9 } });
+
+  expect(await readPosition({ shouldPrompt: false })).toEqual({
+    position: { lat: -53.1, lng: -70.9 },
+  });
+});
+
+test.each([true, false])(
+  "Android's accuracy dialog follows shouldPrompt=%s",
+  async (shouldPrompt) => {
+    Location.getCurrentPositionAsync.mockResolvedValue(null);
+
+    await readPosition({ shouldPrompt });
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: shouldPrompt }),
+    );
+  },
+);

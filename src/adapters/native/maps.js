@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 import { useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import NativeMapView, {
   Marker as NativeMarker,
   PROVIDER_DEFAULT,
@@ -47,10 +47,11 @@ function MapView({ region, isInteractive, onRegionChange, children }) {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) {
+    // Android throws if the camera moves before the map's first layout, which can follow `onMapReady`.
+    if (isReady && region !== initialRegion) {
       mapRef.current.animateToRegion(region);
     }
-  }, [isReady, region]);
+  }, [initialRegion, isReady, region]);
 
   return (
     <NativeMapView
@@ -93,7 +94,8 @@ function Marker({ position, label, children, ...props }) {
       tracksViewChanges={isRendering}
       {...props}
     >
-      {children}
+      {/* The marker takes its size from its first native child, which view flattening would remove. */}
+      <View collapsable={false}>{children}</View>
     </NativeMarker>
   );
 }
