@@ -41,5 +41,6 @@ HOME_TILE = HomeTile(
     name="daily_summary",
     schema=SUMMARY_SCHEMA,
     tags=(SUMMARY_TAG,),
+    build_cache_key=lambda commune, language: language,
     build_response=lambda commune, language: build_summary_response(language),
 )

@@ -24,7 +24,7 @@ def answer_fuel(question: Question) -> Section:
         return build_section([], state)
 
     local = _describe_local_prices(question, estimates)
-    national = _("The national average is %(prices)s.") % {
+    national = _("The national median is %(prices)s.") % {
         "prices": join_items(_format_price(item, item.national_price) for item in estimates)
     }
     cheapest = _describe_cheapest_offer(question, estimates[0])

@@ -7,10 +7,9 @@ from django.utils.translation import gettext as _
 from assistant.answers.base import Question, Section, build_section
 from assistant.answers.wording import describe_day, describe_instant, join_items
 from assistant.understanding.subjects import select_matches
-from movies.responses import MAX_LISTING_AGE
-from movies.selectors import Listing, find_oldest_fetch_time, get_cinemas, get_cities, get_listings
+from movies.responses import get_movies_state
+from movies.selectors import Listing, get_cities, get_listings
 from movies.source import MOVIES_SOURCE
-from sources.partitions import get_partition_state
 from sources.status import get_source_state
 
 Screening = tuple[datetime, Listing]
@@ -27,8 +26,7 @@ def answer_movies(question: Question) -> Section:
 
     is_local = cities[0].distance_km == 0
     commune = question.commune if is_local else cities[0].commune
-    fetched_at = find_oldest_fetch_time(get_cinemas(commune))
-    state = get_partition_state(MOVIES_SOURCE, fetched_at=fetched_at, max_age=MAX_LISTING_AGE)
+    state = get_movies_state(commune)
     listings = get_listings(commune)
     if not listings:
         return build_section([], state)

@@ -11,6 +11,7 @@ from assistant.answers.wording import describe_day, join_items
 from assistant.understanding.entities import find_plate_digit
 from core.formatting import format_time
 from sources.status import get_source_state
+from transport.restrictions.models import Episode, EpisodeLevel
 from transport.restrictions.selectors import RestrictionDay, RestrictionState, get_restriction_day
 from transport.source import RESTRICTIONS_SOURCE
 
@@ -18,6 +19,7 @@ CALENDAR_URL = "https://www.mtt.gob.cl/"
 NON_CATALYTIC_WORDS = (
     r"no catalitic\w+|sin (sello|convertidor|catalitico)|non catalytic|no green seal"
 )
+EPISODE_WORDS = r"(?:pre ?)?emergen\w+|ambiental|episod\w+|smog|esmog|contaminacion|pollution"
 NEXT_DAY_WORDS = "cuando|que dias?|when|(which|what) days?"
 METROPOLITAN_REGION_CODE = "13"
 SEARCHED_DAY_COUNT = 14
@@ -39,11 +41,15 @@ def answer_restriction(question: Question) -> Section:
         sentences = _describe_catalytic_rule(restriction, day, digit)
 
     state = get_source_state(RESTRICTIONS_SOURCE)
+    is_about_episode = question.has_words(EPISODE_WORDS)
     if restriction.episode:
-        warning = _("A pollution episode was declared, so more digits may apply: %(url)s")
-        sentences.append(warning % {"url": restriction.episode.url})
+        sentences.insert(
+            0 if is_about_episode else len(sentences), _describe_episode(restriction.episode)
+        )
     elif not state.is_available and restriction.state != RestrictionState.OUT_OF_SEASON:
         sentences.append(_("The source of pollution episodes is unavailable; one can add digits."))
+    elif is_about_episode:
+        sentences.insert(0, _("I know of no pollution episode %(day)s.") % {"day": day})
     calendar = Citation(
         name=_("Ministry of Transport calendar"),
         url=CALENDAR_URL,
@@ -64,6 +70,19 @@ def _select_day(question: Question, digit: int | None) -> RestrictionDay:
             if digit in restriction.digits:
                 return restriction
     return get_restriction_day(today)
+
+
+def _describe_episode(episode: Episode) -> str:
+    templates: dict[str, str] = {
+        EpisodeLevel.ALERT: _("An environmental alert was declared; it adds no digits: %(url)s"),
+        EpisodeLevel.PRE_EMERGENCY: _(
+            "An environmental pre-emergency was declared, so more digits may apply: %(url)s"
+        ),
+        EpisodeLevel.EMERGENCY: _(
+            "An environmental emergency was declared, so more digits may apply: %(url)s"
+        ),
+    }
+    return templates[episode.level] % {"url": episode.url}
 
 
 def _describe_inactive_day(restriction: RestrictionDay, day: str) -> str:

@@ -29,16 +29,18 @@ def answer_traffic(question: Question) -> Section:
         return build_section([text], state)
 
     alerts.sort(key=lambda alert: alert.category != TrafficCategory.INCIDENT)
-    search_text = question.text + (f" {question.commune.name}" if question.is_commune_named else "")
+    place = PLACE_PATTERN.search(question.text)
+    has_place = place is not None and has_subject(place[1])
+    # A crash on another street does not answer a question about a crash on this one.
+    search_text = place[1] if place and has_place else question.text
+    if question.is_commune_named:
+        search_text += f" {question.commune.name}"
     if matches := select_matches(search_text, alerts, lambda item: f"{item.place} {item.text}"):
         return build_section(
             [_describe_alert(item) for item in matches[:QUOTED_ALERT_COUNT]], state
         )
 
-    place = PLACE_PATTERN.search(question.text)
-    no_match = (
-        _("I have no report that names that place.") if place and has_subject(place[1]) else None
-    )
+    no_match = _("I have no report that names that place.") if has_place else None
     count = ngettext(
         "There is %(count)s traffic report for Santiago.",
         "There are %(count)s traffic reports for Santiago.",

@@ -27,6 +27,7 @@ RAIN_WORDS = (
     r"llu\w+|llov\w+|paraguas|chubascos?|precipitaciones|agua|mojar\w*|chispe\w+|garua|milimetros"
     r"|impermeable|ropa|rain\w*|umbrella|showers|wet|dry|drizzle|pour\w*|laundry"
 )
+DRY_WEATHER_WORDS = "ropa|tender|colgar|lavar|secar?|seco|laundry|dry|sin paraguas|sin lluvia"
 SUN_WORDS = (
     r"oscurec\w+|anochec\w+|atardecer|ocaso|puesta de sol|(?:sale|pone|esconde) el sol"
     r"|hora (?:amanece|aclara)|amanecer|sunrise|sunset|dark|dusk|dawn|sun (?:come|go|set|rise)"
@@ -137,7 +138,10 @@ def _describe_outlook(question: Question, day: Day) -> str | None:
 def _describe_rain(question: Question, day: Day) -> str | None:
     if day.rain_prob is None:
         return None
-    if day.rain_prob >= LIKELY_RAIN_PERCENT:
+    if question.has_words(DRY_WEATHER_WORDS):
+        # "Yes, it will rain" would read as "yes, hang out the laundry".
+        template = _("There is a %(percent)s%% chance of rain %(day)s in %(place)s%(amount)s.")
+    elif day.rain_prob >= LIKELY_RAIN_PERCENT:
         template = _("Yes, %(percent)s%% chance of rain %(day)s in %(place)s%(amount)s.")
     elif day.rain_prob >= POSSIBLE_RAIN_PERCENT:
         template = _("Probably not: %(percent)s%% chance of rain %(day)s in %(place)s%(amount)s.")

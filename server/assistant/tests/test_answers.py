@@ -90,6 +90,12 @@ def test_rain_gives_a_verdict_and_the_probability(ask, percent, verdict):
     )
 
 
+def test_question_about_laundry_gets_no_yes_for_rain(ask):
+    create_forecast(daily={"precipitation_probability_max": [0, 90]})
+
+    assert ask("¿puedo tender la ropa mañana?").startswith("Hay 90 % de probabilidad de lluvia")
+
+
 def test_weather_starts_with_the_current_temperature(ask):
     create_forecast(hourly={"temperature_2m": 14})
 
@@ -139,6 +145,12 @@ def test_traffic_quotes_the_report_of_the_named_street(ask):
     assert ask("hay taco en kennedy?").startswith(
         "Av. Kennedy (hace un momento): “Camión en panne”.\n"
     )
+
+
+def test_crash_on_another_street_is_not_the_answer(ask):
+    store_traffic_report(place="Alameda", text="Choque en la pista derecha.")
+
+    assert ask("algún choque en costanera norte?").startswith("No tengo reportes que mencionen")
 
 
 def test_no_traffic_report_is_not_called_clear_roads(ask):

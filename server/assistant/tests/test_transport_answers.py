@@ -83,6 +83,10 @@ def test_pollution_episode_warns_of_more_digits(ask):
     assert "pueden sumarse dígitos: https://airerm.test/episodio" in ask("restricción de hoy")
 
 
+def test_question_about_an_episode_is_answered_first(ask):
+    assert ask("hay preemergencia?").startswith("No sé de ningún episodio ambiental")
+
+
 def test_unpublished_calendar_yields_no_digit(ask, time_machine):
     time_machine.shift(timedelta(weeks=52 * 5))
 

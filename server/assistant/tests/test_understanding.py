@@ -147,10 +147,15 @@ def test_lines(question, expected):
         ("patente AB 12 34", 4),
         ("auto del 2008 terminado en cinco", 5),
         ("puedo salir a las 8?", None),
+        ("my plate ends in 3, am I allowed to drive", 3),
     ],
 )
 def test_plate_digit(question, expected):
     assert find_plate_digit(normalize_text(question)) == expected
+
+
+def test_typo_that_a_training_phrase_also_has_is_corrected():
+    assert normalize_text("restricion") == "restriccion"
 
 
 def test_scoring_command_reports_rates(tmp_path):

@@ -4,7 +4,7 @@ import re
 from enum import Enum, auto
 from functools import cache
 
-from assistant.understanding.normalization import split_tokens
+from assistant.understanding.normalization import normalize_text, split_tokens
 from assistant.understanding.resources import read_table
 
 
@@ -15,8 +15,12 @@ class EmergencyKind(Enum):
 
 
 def find_emergency_kinds(question: str) -> set[EmergencyKind]:
-    text = _get_pattern("harmless").sub("", " ".join(split_tokens(question)))
-    return {kind for kind in EmergencyKind if _get_pattern(kind.name.lower()).search(text)}
+    # Correcting the spelling can reveal an emergency, but it can also hide one.
+    spellings = (" ".join(split_tokens(question)), normalize_text(question))
+    texts = [_get_pattern("harmless").sub("", spelling) for spelling in spellings]
+    return {
+        kind for kind in EmergencyKind if any(map(_get_pattern(kind.name.lower()).search, texts))
+    }
 
 
 @cache

@@ -45,7 +45,8 @@ DIGITS = {
 }
 # Times, dates and routes, whose numbers are not plate digits.
 OTHER_NUMBER_PATTERN = re.compile(
-    r"\b(?:(?:las|at|ruta|route|linea|line) \d+(?: \d\d)?|\d+ (?:am|pm|horas|de (?!patente)\w+))\b"
+    r"\b(?:(?:las|at|ruta|route|linea|line) \d+(?: \d\d)?"
+    r"|\d+ (?:am(?! i\b)|pm|horas|de (?!patente)\w+))\b"
 )
 PLATE_PATTERN = re.compile(
     r"\b(?:termin\w+|acaba\w*|ends|ending|patente|placa|plate)(?: [a-z]+){0,3} (?:\d+ )*?"

@@ -1,6 +1,7 @@
 """Turns text as people type it into lower-case, unaccented, space-separated tokens."""
 
 import re
+from collections.abc import Iterable
 from functools import cache, lru_cache
 
 from rapidfuzz import process
@@ -31,8 +32,11 @@ HOMOPHONES = [
 MIN_CORRECTED_LENGTH = 4
 MIN_LENGTH_FOR_ONE_EDIT = 6
 MIN_LENGTH_FOR_TWO_EDITS = 10
-# Entities that are worth correcting, although they belong to no topic.
-ENTITY_WORDS = ["manana", "tomorrow", "miercoles", "viernes", "sabado", "domingo", "ambulancia"]
+# Words that are worth correcting, although they are no topic's keyword.
+OTHER_CORRECTED_WORDS = (
+    *("manana", "tomorrow", "miercoles", "viernes", "sabado", "domingo"),
+    *("ambulancia", "evacuar", "evacuate", "medicine", "exchange", "jacket", "grados"),
+)
 
 
 def split_tokens(text: str) -> list[str]:
@@ -58,13 +62,19 @@ def correct_spelling(token: str) -> str:
     if len(token) < MIN_CORRECTED_LENGTH or not token.isalpha() or token in _get_keyword_words():
         return token
     keywords = _get_keywords_by_sound()
-    sound = build_sound_key(token)
-    # A known word is only respelled ("farmasia"), never edited ("dolor" is not "dolar").
-    max_distance = 0 if is_known_word(token) else get_max_edit_distance(token)
-    match = process.extractOne(
-        sound, list(keywords), scorer=OSA.distance, score_cutoff=max_distance
-    )
-    return keywords[match[0]] if match else token
+    max_distance = get_max_edit_distance(token)
+    if is_known_word(token):
+        # Only a long known word is edited: "restricion" is a typo, but "dolor" is not "dolar".
+        max_distance = max(max_distance - 1, 0)
+    if match := _find_closest(build_sound_key(token), keywords.keys(), max_distance):
+        return keywords[match]
+    # A slip of the finger can change the sound by more than one edit: "luleve".
+    return _find_closest(token, keywords.values(), max_distance) or token
+
+
+def _find_closest(text: str, choices: Iterable[str], max_distance: int) -> str | None:
+    match = process.extractOne(text, list(choices), scorer=OSA.distance, score_cutoff=max_distance)
+    return match[0] if match else None
 
 
 def get_max_edit_distance(text: str) -> int:
@@ -80,7 +90,7 @@ def build_sound_key(text: str) -> str:
 @cache
 def _get_keyword_words() -> frozenset[str]:
     terms = [term for terms in read_keywords().values() for term in terms]
-    return frozenset([*" ".join(terms).split(), *ENTITY_WORDS])
+    return frozenset([*" ".join(terms).split(), *OTHER_CORRECTED_WORDS])
 
 
 @cache
