@@ -2178,6 +2178,10 @@ components:
     FuelPrice:
       type: object
       properties:
+        region:
+          type: string
+        city:
+          type: string
         fuelType:
           enum:
           - '93'
@@ -2209,16 +2213,23 @@ components:
           nullable: true
         nationalPricePerLitreClp:
           type: integer
+        updatedAt:
+          type: string
+          format: date-time
+          description: When the median was computed.
         cheapestStations:
           type: array
           items:
             $ref: '#/components/schemas/FuelStationOffer'
       required:
       - cheapestStations
+      - city
       - fuelType
       - nationalPricePerLitreClp
       - pricePerLitreClp
+      - region
       - scope
+      - updatedAt
     FuelPricesResponse:
       type: object
       properties:
