@@ -1,9 +1,6 @@
-from datetime import timedelta
 from typing import cast
 
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -20,23 +17,19 @@ from accounts.serializers import (
 from accounts.services.sessions import create_session_token, revoke_sessions
 from accounts.services.sign_in import send_sign_in_code, verify_sign_in_code
 from accounts.services.users import delete_account, update_profile
-from core.rate_limits import consume_rate_limit
+from core.rate_limits import RateLimit
 from core.requests import get_client_address, get_request_language, validate_body
-from core.serializers import ErrorSerializer
+from core.responses import build_response, describe_errors
 from core.views import PublicView
 from photos.serializers import PhotoSerializer, UploadSerializer
 from photos.services import store_photo
 
-UPLOADS_PER_HOUR = 60
-
-
-def _declare_errors(*status_codes: int) -> dict[int, type[ErrorSerializer]]:
-    return dict.fromkeys(status_codes, ErrorSerializer)
+UPLOAD_LIMIT = RateLimit("upload_limit", 60)
 
 
 class SendCodeView(PublicView):
     @extend_schema(
-        request=SendCodeSerializer, responses={204: None, **_declare_errors(400, 429, 503)}
+        request=SendCodeSerializer, responses={204: None, **describe_errors(400, 429, 503)}
     )
     def post(self, request: Request) -> Response:
         send_sign_in_code(
@@ -44,13 +37,13 @@ class SendCodeView(PublicView):
             client_address=get_client_address(request),
             language=get_request_language(request),
         )
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class VerifyCodeView(PublicView):
     @extend_schema(
         request=VerifyCodeSerializer,
-        responses={200: SignInSerializer, **_declare_errors(400, 403, 429)},
+        responses={200: SignInSerializer, **describe_errors(400, 403, 429)},
     )
     def post(self, request: Request) -> Response:
         user = verify_sign_in_code(
@@ -59,34 +52,34 @@ class VerifyCodeView(PublicView):
             language=get_request_language(request),
         )
         sign_in = {"token": create_session_token(user=user), "user": user}
-        return Response(SignInSerializer(sign_in, context={"request": request}).data)
+        return build_response(request, SignInSerializer, sign_in)
 
 
 class LogoutView(SignedInView):
-    @extend_schema(request=None, responses={204: None, **_declare_errors(401)})
+    @extend_schema(request=None, responses={204: None, **describe_errors(401)})
     def post(self, request: Request) -> Response:
         revoke_sessions(user=get_member(request), session_id=cast(Session, request.auth).id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class AccountView(SignedInView):
-    @extend_schema(responses={200: AccountSerializer, **_declare_errors(401)})
+    @extend_schema(responses={200: AccountSerializer, **describe_errors(401)})
     def get(self, request: Request) -> Response:
-        return Response(AccountSerializer(get_member(request), context={"request": request}).data)
+        return build_response(request, AccountSerializer, get_member(request))
 
     @extend_schema(
         request=AccountUpdateSerializer,
-        responses={200: AccountSerializer, **_declare_errors(400, 401, 404)},
+        responses={200: AccountSerializer, **describe_errors(400, 401, 404)},
     )
     def patch(self, request: Request) -> Response:
         changes = validate_body(request, AccountUpdateSerializer)
         user = update_profile(user_id=get_member(request).id, changes=changes)
-        return Response(AccountSerializer(user, context={"request": request}).data)
+        return build_response(request, AccountSerializer, user)
 
-    @extend_schema(responses={204: None, **_declare_errors(401)})
+    @extend_schema(responses={204: None, **describe_errors(401)})
     def delete(self, request: Request) -> Response:
         delete_account(user=get_member(request))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class UploadView(MemberView):
@@ -94,18 +87,12 @@ class UploadView(MemberView):
 
     @extend_schema(
         request=UploadSerializer,
-        responses={201: PhotoSerializer, **_declare_errors(400, 401, 403, 413, 415, 429, 503)},
+        responses={201: PhotoSerializer, **describe_errors(400, 401, 403, 413, 415, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         file = validate_body(request, UploadSerializer)["file"]
         member = get_member(request)
         # Rejected files count too: the limit bounds the time spent decoding.
-        consume_rate_limit(
-            code="upload_limit",
-            subject=member.id,
-            limit=UPLOADS_PER_HOUR,
-            expires_at=timezone.now() + timedelta(hours=1),
-        )
+        UPLOAD_LIMIT.consume(member.id)
         photo = store_photo(file=file, uploader_id=member.id)
-        body = PhotoSerializer(photo, context={"request": request}).data
-        return Response(body, status=status.HTTP_201_CREATED)
+        return build_response(request, PhotoSerializer, photo, is_new=True)

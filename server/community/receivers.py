@@ -5,7 +5,7 @@ from django.dispatch import receiver
 from accounts.models import User
 from accounts.signals import account_deleted, user_suspended
 from community.models import ContentStatus
-from community.services.retention import remove_member_content
+from community.services.member_removal import remove_member_content
 
 
 @receiver(account_deleted)

@@ -15,3 +15,8 @@ def compute_distance_km(origin: Position, destination: Position) -> float:
     lng_term = sin(radians(destination.lng - origin.lng) / 2) ** 2
     haversine = lat_term + cos(radians(origin.lat)) * cos(radians(destination.lat)) * lng_term
     return 2 * EARTH_RADIUS_KM * asin(min(1.0, sqrt(haversine)))
+
+
+def round_position(position: Position) -> Position:
+    """Return `position` to 2 decimals, about 1 km: the precision at which a user's is stored."""
+    return Position(round(position.lat, 2), round(position.lng, 2))

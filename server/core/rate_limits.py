@@ -1,12 +1,29 @@
-from datetime import datetime
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import Count, Min
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 
 from core.errors import RateLimitError
+from core.locks import acquire_advisory_lock
 from core.models import RateLimitHit
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    """At most `max_count` uses by one subject in a sliding `window`."""
+
+    code: str
+    max_count: int
+    window: timedelta = timedelta(hours=1)
+
+    def consume(self, subject: object) -> None:
+        expires_at = timezone.now() + self.window
+        consume_rate_limit(
+            code=self.code, subject=subject, limit=self.max_count, expires_at=expires_at
+        )
 
 
 @transaction.atomic
@@ -17,8 +34,7 @@ def consume_rate_limit(*, code: str, subject: object, limit: int, expires_at: da
     """
     # `subject` can be an email address, an IP address or a device id: store only its hash.
     key_hash = salted_hmac(code, str(subject), algorithm="sha256").hexdigest()
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key_hash])
+    acquire_advisory_lock(key_hash)
 
     now = timezone.now()
     usage = RateLimitHit.objects.filter(key_hash=key_hash, expires_at__gt=now).aggregate(

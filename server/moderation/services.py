@@ -6,16 +6,16 @@ from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from accounts.services.users import suspend_user
-from community.limits import HourlyLimit, consume_hourly_limit
 from community.models import ContentStatus, Post, Reply
 from community.services.locks import lock_visible_post
 from community.services.posts import hide_post, remove_post, restore_post
 from community.services.replies import remove_reply, restore_reply
+from core.rate_limits import RateLimit
 from moderation.errors import CannotSuspendError, SelfReportError
 from moderation.models import Report, ReportState
 
 AUTO_HIDE_REPORT_COUNT = 3
-REPORT_LIMIT = HourlyLimit("report_limit", 20)
+REPORT_LIMIT = RateLimit("report_limit", 20)
 
 
 @transaction.atomic
@@ -34,7 +34,7 @@ def create_report(
         post=post, reply=reply, reporter=reporter, defaults={"reason": reason}
     )
     if is_new:
-        consume_hourly_limit(REPORT_LIMIT, reporter)
+        REPORT_LIMIT.consume(reporter.id)
         _hide_if_widely_reported(post, reply)
     return report, is_new
 

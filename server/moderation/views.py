@@ -5,9 +5,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.base_views import MemberView, ModeratorView, get_member
-from community.views.responses import build_response, describe_errors
 from core.pagination import CursorQuerySerializer, build_page_serializer
 from core.requests import validate_body, validate_query
+from core.responses import build_response, describe_errors
 from moderation import services
 from moderation.selectors import get_queue_page
 from moderation.serializers import NewReportSerializer, QueueItemSerializer, ReportSerializer

@@ -8,14 +8,12 @@ from django.utils import timezone
 
 from accounts.models import Session
 from communes.catalog import Commune
-from core.geo import Position
+from core.geo import Position, round_position
 from notifications.models import AlertKind, Delivery, Device
 from notifications.signals import device_data_deleted
 
 # The app saves its device on each start, so a longer silence means that it was uninstalled.
 INACTIVITY_LIMIT = timedelta(days=365)
-# About 1 km.
-COORDINATE_DECIMAL_COUNT = 2
 
 
 @transaction.atomic
@@ -39,13 +37,14 @@ def save_device(
             push_token=""
         )
 
+    lat, lng = round_position(position) if position else (None, None)
     fields = {
         **prefs,
         "user_id": session.user_id if session else None,
         "session_id": session.id if session else None,
         "commune_code": commune.code,
-        "lat": round(position.lat, COORDINATE_DECIMAL_COUNT) if position else None,
-        "lng": round(position.lng, COORDINATE_DECIMAL_COUNT) if position else None,
+        "lat": lat,
+        "lng": lng,
         "locale": locale,
         "push_token": push_token or "",
         "platform": platform or "",

@@ -2,7 +2,6 @@ from typing import cast
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.exceptions import PermissionDenied
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -11,7 +10,7 @@ from accounts.base_views import OptionalMemberView
 from accounts.models import Session
 from core.pagination import CursorQuerySerializer, build_page_serializer
 from core.requests import get_device_id, get_request_language, validate_body, validate_query
-from core.serializers import ErrorSerializer
+from core.responses import describe_errors
 from core.views import PublicView
 from notifications.devices import delete_device_data, save_device
 from notifications.gateways.base import get_push_gateway
@@ -20,7 +19,7 @@ from notifications.serializers import DeviceSerializer, DeviceUpdateSerializer, 
 
 InboxPageSerializer = build_page_serializer(InboxEntrySerializer)
 
-ERROR_RESPONSES = dict.fromkeys([400, 401, 403, 404], ErrorSerializer)
+ERROR_RESPONSES = describe_errors(400, 401, 403, 404)
 
 
 def _check_device_ownership(request: Request, device_id: UUID) -> None:
@@ -47,7 +46,7 @@ class DeviceView(OptionalMemberView):
     def delete(self, request: Request, id: UUID) -> Response:
         _check_device_ownership(request, id)
         delete_device_data(device_id=id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class InboxView(PublicView):

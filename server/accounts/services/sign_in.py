@@ -18,31 +18,30 @@ from accounts.errors import (
     TooManyAttemptsError,
 )
 from accounts.models import SignInCode, User
-from core.rate_limits import consume_rate_limit
+from core.rate_limits import RateLimit
 
 logger = logging.getLogger(__name__)
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
 
-HOUR = timedelta(hours=1)
-CODES_PER_EMAIL_PER_HOUR = 5
-CODES_PER_EMAIL_PER_DAY = 15
+HOURLY_CODE_LIMIT = RateLimit("code_hourly_limit", 5)
+DAILY_CODE_LIMIT = RateLimit("code_daily_limit", 15, timedelta(days=1))
 # A mobile carrier puts many phones behind one IP address.
-CODES_PER_CLIENT_PER_HOUR = 300
-ATTEMPTS_PER_CLIENT_PER_HOUR = 1000
+CLIENT_CODE_LIMIT = RateLimit("code_client_limit", 300)
+CLIENT_ATTEMPT_LIMIT = RateLimit("verify_client_limit", 1000)
 
 
 def send_sign_in_code(*, email: str, client_address: str, language: str) -> None:
     """Email a new code. It never reads the users table, so it cannot reveal an account."""
     # Committed on its own: its lock must not make a carrier's phones wait for each other's mail.
-    _consume_limit("code_client_limit", client_address, CODES_PER_CLIENT_PER_HOUR, HOUR)
+    CLIENT_CODE_LIMIT.consume(client_address)
 
     code = f"{secrets.randbelow(1_000_000):06}"
     # A failed delivery rolls back, so the previous code stays valid and the retry is not counted.
     with transaction.atomic():
-        _consume_limit("code_daily_limit", email, CODES_PER_EMAIL_PER_DAY, timedelta(days=1))
-        _consume_limit("code_hourly_limit", email, CODES_PER_EMAIL_PER_HOUR, HOUR)
+        DAILY_CODE_LIMIT.consume(email)
+        HOURLY_CODE_LIMIT.consume(email)
         SignInCode(
             email_hash=_compute_hash(email),
             code_hash=_compute_hash(f"{email}:{code}"),
@@ -53,7 +52,7 @@ def send_sign_in_code(*, email: str, client_address: str, language: str) -> None
 
 def verify_sign_in_code(*, email: str, code: str, client_address: str, language: str) -> User:
     """Use up the code and return the user of `email`, who is created on the first sign-in."""
-    _consume_limit("verify_client_limit", client_address, ATTEMPTS_PER_CLIENT_PER_HOUR, HOUR)
+    CLIENT_ATTEMPT_LIMIT.consume(client_address)
     if not _redeem_code(email, code):
         raise IncorrectCodeError("code does not match the latest code sent to email.")
 
@@ -106,10 +105,6 @@ def _send_code_email(email: str, code: str, language: str) -> None:
         # SMTPException is an OSError. Its message can hold the address, so log only the type.
         logger.error("Sending a sign-in code failed: %s", type(error).__name__)
         raise EmailUnavailableError("The mail server did not accept the message; retry.") from error
-
-
-def _consume_limit(code: str, subject: str, limit: int, window: timedelta) -> None:
-    consume_rate_limit(code=code, subject=subject, limit=limit, expires_at=timezone.now() + window)
 
 
 def _compute_hash(value: str) -> str:

@@ -1,4 +1,5 @@
 from collections import Counter
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -50,21 +51,27 @@ def test_many_people_can_share_one_ip_address():
 
 
 def test_code_requests_are_limited_per_client(monkeypatch):
-    monkeypatch.setattr(sign_in, "CODES_PER_CLIENT_PER_HOUR", 1)
+    monkeypatch.setattr(
+        sign_in, "CLIENT_CODE_LIMIT", replace(sign_in.CLIENT_CODE_LIMIT, max_count=1)
+    )
     request_code("first@example.com")
 
     assert get_error(request_code("second@example.com")) == (429, "code_client_limit")
 
 
 def test_client_limit_leaves_other_clients_alone(monkeypatch):
-    monkeypatch.setattr(sign_in, "CODES_PER_CLIENT_PER_HOUR", 1)
+    monkeypatch.setattr(
+        sign_in, "CLIENT_CODE_LIMIT", replace(sign_in.CLIENT_CODE_LIMIT, max_count=1)
+    )
     request_code("first@example.com")
 
     assert request_code("second@example.com", REMOTE_ADDR="192.0.2.7").status_code == 204
 
 
 def test_attempts_are_limited_per_client(monkeypatch):
-    monkeypatch.setattr(sign_in, "ATTEMPTS_PER_CLIENT_PER_HOUR", 1)
+    monkeypatch.setattr(
+        sign_in, "CLIENT_ATTEMPT_LIMIT", replace(sign_in.CLIENT_ATTEMPT_LIMIT, max_count=1)
+    )
     verify_code("123456", "first@example.com")
 
     assert get_error(verify_code("123456", "second@example.com")) == (429, "verify_client_limit")

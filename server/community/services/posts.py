@@ -8,17 +8,14 @@ from communes.catalog import Commune, find_commune_at
 from community.alerts import record_post_alert, withdraw_post_alerts
 from community.errors import IdConflictError, NotAuthorError, PositionOutsideChileError
 from community.events import emit_new_post, emit_removed_post
-from community.limits import POST_LIMIT, consume_hourly_limit
+from community.limits import POST_LIMIT
 from community.models import ContentStatus, Post, PostPhoto
 from community.selectors import list_follower_ids
 from community.services.locks import lock_users, lock_visible_post
 from community.signals import post_created, posts_erased
-from core.geo import Position
+from core.geo import Position, round_position
 from photos.models import Photo
 from photos.services import attach_photos, delete_photos
-
-# Two decimals are about 1 km.
-COORDINATE_DECIMAL_COUNT = 2
 
 
 @transaction.atomic
@@ -36,7 +33,7 @@ def create_post(
     lock_users(author)
     if position:
         commune = _get_commune_at(position)
-    lat, lng = position or commune.position
+    lat, lng = round_position(position or commune.position)
     post, is_new = Post.objects.get_or_create(
         id=post_id or uuid4(),
         defaults={
@@ -44,8 +41,8 @@ def create_post(
             "text": text,
             "commune_code": commune.code,
             "has_location": position is not None,
-            "lat": round(lat, COORDINATE_DECIMAL_COUNT),
-            "lng": round(lng, COORDINATE_DECIMAL_COUNT),
+            "lat": lat,
+            "lng": lng,
         },
     )
     if not is_new:
@@ -53,7 +50,7 @@ def create_post(
             raise IdConflictError(f"id {post.id} belongs to another member or to a removed post.")
         return post, False
 
-    consume_hourly_limit(POST_LIMIT, author)
+    POST_LIMIT.consume(author.id)
     photos = attach_photos(photo_ids=media_ids, uploader_id=author.id)
     PostPhoto.objects.bulk_create(
         PostPhoto(post=post, photo=photo, index=index) for index, photo in enumerate(photos)

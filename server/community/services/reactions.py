@@ -5,7 +5,7 @@ from django.db.models import Count
 
 from accounts.models import User
 from community.events import emit_reaction_counts
-from community.limits import REACTION_LIMIT, consume_hourly_limit
+from community.limits import REACTION_LIMIT
 from community.models import Post, Reaction, build_empty_reaction_counts
 from community.services.locks import lock_visible_post
 
@@ -14,7 +14,7 @@ from community.services.locks import lock_visible_post
 def set_reaction(*, post_id: UUID, user: User, kind: str) -> Post:
     """Give `user` one reaction on the post, replacing any other, and return the post."""
     post = lock_visible_post(post_id, user)
-    consume_hourly_limit(REACTION_LIMIT, user)
+    REACTION_LIMIT.consume(user.id)
     Reaction.objects.update_or_create(post=post, user=user, defaults={"kind": kind})
     recount_reactions(post=post)
     return post

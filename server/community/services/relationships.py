@@ -7,7 +7,7 @@ from django.db import transaction
 from accounts.models import User
 from community.alerts import withdraw_post_alerts
 from community.errors import SelfBlockError, SelfFollowError, UserBlockedError
-from community.limits import FOLLOW_LIMIT, consume_hourly_limit
+from community.limits import FOLLOW_LIMIT
 from community.models import Block, Follow, Post
 from community.selectors import list_block_counterparts
 from community.services.locks import lock_users
@@ -23,7 +23,7 @@ def follow_user(*, follower: User, followee: User) -> None:
         raise UserBlockedError(f"User {followee.id} is blocked.")
     _, is_new = Follow.objects.get_or_create(follower=follower, followee=followee)
     if is_new:
-        consume_hourly_limit(FOLLOW_LIMIT, follower)
+        FOLLOW_LIMIT.consume(follower.id)
 
 
 def unfollow_user(*, follower: User, followee: User) -> None:

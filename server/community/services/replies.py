@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 from accounts.models import User
 from community.errors import IdConflictError, NotAuthorError
 from community.events import emit_new_reply, emit_removed_reply
-from community.limits import REPLY_LIMIT, consume_hourly_limit
+from community.limits import REPLY_LIMIT
 from community.models import ContentStatus, Post, Reply
 from community.services.locks import lock_visible_post
 
@@ -26,7 +26,7 @@ def create_reply(
             raise IdConflictError(f"id {reply.id} belongs to another or to a removed reply.")
         return reply, False
 
-    consume_hourly_limit(REPLY_LIMIT, author)
+    REPLY_LIMIT.consume(author.id)
     recount_replies(post=post)
     emit_new_reply(post, reply)
     return reply, True

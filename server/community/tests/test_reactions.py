@@ -2,7 +2,7 @@ import pytest
 
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
-from community.limits import REACTION_LIMIT, consume_hourly_limit
+from community.limits import REACTION_LIMIT
 from community.tests.factories import PostFactory
 from community.tests.helpers import fetch_post, send_reaction
 
@@ -59,6 +59,6 @@ def test_unknown_kind_is_rejected(member_client, post, kind):
 
 def test_reaction_over_the_hourly_limit_is_refused(member, member_client, post):
     for _ in range(REACTION_LIMIT.max_count):
-        consume_hourly_limit(REACTION_LIMIT, member)
+        REACTION_LIMIT.consume(member.id)
 
     assert send_reaction(member_client, post, "like").json()["code"] == "reaction_limit"

@@ -3,7 +3,7 @@ import pytest
 from accounts.services.users import delete_account
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
-from community.limits import FOLLOW_LIMIT, consume_hourly_limit
+from community.limits import FOLLOW_LIMIT
 from community.models import Block, Follow
 from community.tests.factories import PostFactory
 from community.tests.helpers import fetch_nearby_ids, list_ids
@@ -104,7 +104,7 @@ def test_unblock_shows_the_posts_again(member_client, neighbor):
 
 def test_follow_over_the_hourly_limit_is_not_stored(member, member_client, neighbor):
     for _ in range(FOLLOW_LIMIT.max_count):
-        consume_hourly_limit(FOLLOW_LIMIT, member)
+        FOLLOW_LIMIT.consume(member.id)
 
     response = member_client.post(f"/follows/{neighbor.id}")
 

@@ -12,9 +12,9 @@ from accounts.serializers import PublicUserSerializer
 from community.selectors import get_profile, get_visible_user, list_blocks
 from community.serializers import ProfileSerializer
 from community.services.relationships import block_user, follow_user, unblock_user, unfollow_user
-from community.views.responses import build_response, describe_errors
 from core.pagination import CursorQuerySerializer, build_page_serializer, paginate
 from core.requests import validate_query
+from core.responses import build_response, describe_errors
 
 BLOCK_PAGE_SIZE = 50
 

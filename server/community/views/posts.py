@@ -17,9 +17,9 @@ from community.serializers import (
 )
 from community.services.posts import create_post, delete_post
 from community.services.reactions import remove_reaction, set_reaction
-from community.views.responses import build_response, describe_errors
 from core.pagination import build_page_serializer
 from core.requests import get_request_language, validate_body, validate_query
+from core.responses import build_response, describe_errors
 
 PostPageSerializer = build_page_serializer(PostSerializer)
 

@@ -8,9 +8,9 @@ from accounts.base_views import MemberView, MemberWriteView, get_member, get_opt
 from community.selectors import list_replies
 from community.serializers import NewReplySerializer, ReplySerializer
 from community.services.replies import create_reply, delete_reply
-from community.views.responses import build_response, describe_errors
 from core.pagination import CursorQuerySerializer, build_page_serializer, paginate
 from core.requests import validate_body, validate_query
+from core.responses import build_response, describe_errors
 
 REPLY_PAGE_SIZE = 50
 
