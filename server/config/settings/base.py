@@ -42,6 +42,10 @@ if pool_size := env.int("DATABASE_POOL_SIZE", default=0):
         "min_size": 1,
         "max_size": pool_size,
         "max_idle": 30,
+        # Shorter than the app's 10 s request timeout, so the app receives the 503.
+        "timeout": 5,
+        # Bounds the pool's reconnection backoff; the next request starts a new attempt.
+        "reconnect_timeout": 5,
     }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -1,6 +1,10 @@
+import logging
 from typing import Any
 
 from config.settings.environment import env
+
+# Python otherwise prints a warning as unredacted plain text.
+logging.captureWarnings(True)
 
 LOGGING: dict[str, Any] = {
     "version": 1,

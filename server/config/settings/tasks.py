@@ -4,6 +4,10 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     "socket_connect_timeout": 1,
+    # Longer than a worker's blocking read of 1 s.
+    "socket_timeout": 2,
+    # Applies to publishing. Workers and beat reconnect without limit, as set below.
+    "max_retries": 0,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # Periodic tasks pick up work that was never enqueued, so a request does not wait for the broker.
