@@ -9,7 +9,8 @@ from django.utils import timezone
 from accounts.models import Session
 from communes.catalog import Commune
 from core.geo import Position, round_position
-from notifications.models import AlertKind, Delivery, Device
+from notifications.batches import remove_devices_from_batches
+from notifications.models import AlertKind, Delivery, Device, PendingBatch
 from notifications.signals import device_data_deleted
 
 # The app saves its device on each start, so a longer silence means that it was uninstalled.
@@ -29,6 +30,8 @@ def save_device(
     platform: str | None,
 ) -> Device:
     """Create or replace a device. It belongs to the member of `session`, or to nobody."""
+    # Read again under a lock: a revocation unlinks only the devices that are already saved.
+    session = session and Session.objects.select_for_update().filter(id=session.id).first()
     linked_devices = Device.objects.filter(public_id=device_id, user__isnull=False)
     unlink_devices(linked_devices.exclude(user_id=session.user_id) if session else linked_devices)
     if push_token:
@@ -55,8 +58,13 @@ def save_device(
 
 
 def unlink_devices(devices: QuerySet[Device]) -> None:
-    """Make `devices` guests, without the inbox entries that reveal whom their member follows."""
-    Delivery.objects.filter(device__in=devices, alert__kind=AlertKind.FOLLOWED).delete()
+    """Make `devices` guests, without the alerts that reveal whom their member follows."""
+    device_ids = set(devices.values_list("id", flat=True))
+    if not device_ids:
+        return
+    batches = PendingBatch.objects.filter(alert__kind=AlertKind.FOLLOWED).order_by("id")
+    remove_devices_from_batches(batches=batches, device_ids=device_ids)
+    Delivery.objects.filter(device__in=device_ids, alert__kind=AlertKind.FOLLOWED).delete()
     devices.update(user=None, session_id=None)
 
 

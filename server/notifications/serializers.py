@@ -1,5 +1,4 @@
 from math import isnan
-from typing import Any
 
 from django.conf import settings
 from django.core.validators import RegexValidator
@@ -43,13 +42,6 @@ class DeviceUpdateSerializer(OptionalPositionSerializer):
         validators=[RegexValidator(r"^[!-~]+$", "Expected printable ASCII without spaces.")],
     )
     platform = serializers.ChoiceField(choices=Platform.choices, allow_null=True, default=None)
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["push_token"] and not attrs["platform"]:
-            raise serializers.ValidationError(
-                {"platform": "platform must be sent with pushToken."}, code="required"
-            )
-        return super().validate(attrs)
 
 
 class DeviceSerializer(serializers.Serializer):

@@ -38,8 +38,9 @@ class DeviceView(OptionalMemberView):
             session=cast(Session | None, request.auth),
             **validate_body(request, DeviceUpdateSerializer),
         )
-        has_relay_delivery = get_push_gateway().register(device.push_token)
-        body = {**vars(device), "has_relay_delivery": has_relay_delivery}
+        can_wake_app = get_push_gateway().register(device.push_token)
+        # Without `platform`, a relay cannot tell which push service issued the token.
+        body = {**vars(device), "has_relay_delivery": can_wake_app and bool(device.platform)}
         return Response(DeviceSerializer(body).data)
 
     @extend_schema(responses={204: None, **ERROR_RESPONSES})

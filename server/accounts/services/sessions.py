@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
@@ -36,12 +37,18 @@ def find_session(token: str) -> Session | None:
     except (TokenError, UnicodeError):
         return None
 
+    sessions = get_valid_sessions().filter(id=session_id)
+    session = sessions.select_related("user__avatar").first()
     now = timezone.now()
-    sessions = Session.objects.filter(id=session_id, last_used_at__gt=now - IDLE_TIMEOUT)
-    session = sessions.filter(user__in=User.objects.active()).select_related("user__avatar").first()
     if session and now - session.last_used_at > RENEWAL_INTERVAL:
         sessions.update(last_used_at=now)
     return session
+
+
+def get_valid_sessions() -> QuerySet[Session]:
+    return Session.objects.filter(
+        last_used_at__gt=timezone.now() - IDLE_TIMEOUT, user__in=User.objects.active()
+    )
 
 
 @transaction.atomic
@@ -53,5 +60,7 @@ def revoke_sessions(*, user: User, session_id: UUID | None = None) -> None:
     sessions_revoked.send(Session, user_id=user.id, session_ids=session_ids)
 
 
-def delete_idle_sessions() -> None:
-    Session.objects.filter(last_used_at__lte=timezone.now() - IDLE_TIMEOUT).delete()
+def revoke_idle_sessions() -> None:
+    idle_sessions = Session.objects.filter(last_used_at__lte=timezone.now() - IDLE_TIMEOUT)
+    for session in idle_sessions.select_related("user"):
+        revoke_sessions(user=session.user, session_id=session.id)

@@ -1,12 +1,13 @@
 from collections import Counter
-from itertools import product
+from itertools import permutations, product
 from uuid import uuid4
 
 import pytest
 
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
-from community.models import Follow, Post, Reply
+from community.alerts import record_post_alert
+from community.models import Follow, Post, Reaction, Reply
 from community.services.assistant_replies import create_assistant_reply
 from community.tests.factories import PostFactory
 from community.tests.helpers import (
@@ -16,6 +17,7 @@ from community.tests.helpers import (
     send_reaction,
     send_reply,
 )
+from notifications.tests.factories import DeviceFactory
 from photos.tests.factories import create_photo
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -132,3 +134,33 @@ def test_block_outlasts_simultaneous_follows(member, own_clients):
     run_concurrently(lambda request: request[0].post(request[1]), requests)
 
     assert not Follow.objects.exists()
+
+
+def test_mutual_followers_can_delete_their_accounts_at_once():
+    members = UserFactory.create_batch(6)
+    clients = [build_client(member) for member in members]
+    for member in members:
+        DeviceFactory(user=member, session_id=member.sessions.get().id)
+    for follower, followee in permutations(members, 2):
+        Follow.objects.create(follower=follower, followee=followee)
+    for client in clients:
+        send_post(client)
+
+    responses = run_concurrently(lambda client: client.delete("/me"), clients)
+
+    assert count_statuses(responses) == {204: 6}
+
+
+def test_author_can_delete_a_post_while_its_followers_delete_their_accounts():
+    post = PostFactory()
+    followers = UserFactory.create_batch(6)
+    requests = [(build_client(follower), "/me") for follower in followers]
+    for follower in followers:
+        DeviceFactory(user=follower, session_id=follower.sessions.get().id)
+        Reaction.objects.create(post=post, user=follower, kind="like")
+    record_post_alert(post, [follower.id for follower in followers])
+    requests.append((build_client(post.author), f"/posts/{post.id}"))
+
+    responses = run_concurrently(lambda request: request[0].delete(request[1]), requests)
+
+    assert count_statuses(responses) == {204: 7}

@@ -1,19 +1,20 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.core.management.base import CommandParser
 
-from accounts.models import Role, User
+from accounts.management.base import AccountCommand
+from accounts.models import Role
 
 
-class Command(BaseCommand):
+class Command(AccountCommand):
     help = "Give the moderator role to the member with this email address."
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("email")
+        super().add_arguments(parser)
         parser.add_argument("--revoke", action="store_true", help="Remove the role instead.")
 
     def handle(self, *args: Any, email: str, revoke: bool, **options: Any) -> None:
-        role = Role.MEMBER if revoke else Role.MODERATOR
-        if not User.objects.filter(email=email.strip().lower()).update(role=role):
-            raise CommandError(f"No account has the email {email}; its owner must sign in first.")
-        self.stdout.write(f"{email} now has the role {role}.")
+        user = self.get_user(email)
+        user.role = Role.MEMBER if revoke else Role.MODERATOR
+        user.save(update_fields=["role"])
+        self.stdout.write(f"{email} now has the role {user.role}.")
