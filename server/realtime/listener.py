@@ -10,10 +10,11 @@ from redis.asyncio import Redis
 from socketio import AsyncServer
 
 from realtime.events import DISCONNECT_EVENT, Event, get_channel_name, parse_events
+from realtime.revocations import watch_revocations
+from realtime.rooms import NAMESPACE
 
 logger = logging.getLogger(__name__)
 
-NAMESPACE = "/"
 CONNECT_TIMEOUT_SECONDS = 1
 
 
@@ -37,11 +38,13 @@ class EventListener:
         return await asyncio.shield(self._subscription)
 
     async def _run(self) -> None:
+        revocation_task = asyncio.create_task(watch_revocations(self._server))
         try:
             await self._listen()
         except RedisError as error:
             logger.warning("Realtime subscription failed: %s", type(error).__name__)
         finally:
+            revocation_task.cancel()
             if not self._subscription.done():
                 self._subscription.set_result(False)
             self._close_transports()

@@ -1,11 +1,14 @@
 """Names of the Socket.IO rooms."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 import pygeohash
 
 from core.geo import Position
 
+NAMESPACE = "/"
+SESSION_PREFIX = "session:"
 AREA_PREFIX = "area:"
 POST_PREFIX = "post:"
 NEARBY_RADIUS_KM = 25
@@ -24,7 +27,16 @@ def build_user_room(user_id: UUID) -> str:
 
 
 def build_session_room(session_id: UUID) -> str:
-    return f"session:{session_id}"
+    return f"{SESSION_PREFIX}{session_id}"
+
+
+def parse_session_ids(rooms: Iterable[str | None]) -> set[UUID]:
+    """Return the ids of the session rooms among `rooms`. None is Socket.IO's room of everyone."""
+    return {
+        UUID(room.removeprefix(SESSION_PREFIX))
+        for room in rooms
+        if room and room.startswith(SESSION_PREFIX)
+    }
 
 
 def build_post_room(post_id: UUID) -> str:

@@ -18,6 +18,12 @@ class AreaSubscriptionSerializer(OptionalPositionSerializer):
 
 
 class PostSubscriptionSerializer(serializers.Serializer):
+    post_id = serializers.UUIDField(required=False)
     post_ids = serializers.ListField(
-        child=serializers.UUIDField(), max_length=MAX_SUBSCRIBED_POST_COUNT
+        child=serializers.UUIDField(), max_length=MAX_SUBSCRIBED_POST_COUNT, required=False
     )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if len(attrs) != 1:
+            raise serializers.ValidationError("Send either postId or postIds.")
+        return {"post_ids": [attrs["post_id"]]} if "post_id" in attrs else attrs

@@ -96,6 +96,16 @@ def test_subscriber_follows_a_post_until_its_removal(connect_socket, call_api, a
     assert names == ["reply:new", "reaction:update", "post:removed"]
 
 
+def test_subscription_accepts_a_single_post_id(connect_socket, call_api):
+    post = PostFactory()
+    guest = connect_socket()
+    guest.call("post:subscribe", {"postId": str(post.id)})
+
+    call_api("PUT", f"/posts/{post.id}/reaction", {"kind": "like"})
+
+    assert [name for name, _ in guest.read_events()] == ["reaction:update"]
+
+
 def test_empty_post_subscription_ends_the_previous_one(connect_socket, call_api):
     post = PostFactory()
     guest = connect_socket()
@@ -126,6 +136,7 @@ def test_batch_reaches_only_its_devices(connect_socket):
         ("area:subscribe", {"lat": 91, "lng": 0}),
         ("area:subscribe", {"commune": "0"}),
         ("post:subscribe", None),
+        ("post:subscribe", {}),
         ("post:subscribe", {"postIds": ["user:1"]}),
         ("post:subscribe", {"postIds": [str(uuid4()) for _ in range(51)]}),
     ],
@@ -168,6 +179,16 @@ def test_revocation_disconnects_the_member_in_every_process(connect_socket, auth
     revoke(user=author)
 
     assert [client.wait_for_event() for client in clients] == [REVOKED, REVOKED]
+
+
+def test_revocation_whose_event_was_lost_disconnects_only_that_session(connect_socket, author):
+    revoked_client = connect_socket(token=create_session_token(user=author))
+    other_client = connect_socket(token=create_session_token(user=UserFactory()))
+
+    author.sessions.all().delete()
+
+    assert revoked_client.wait_for_event() == REVOKED
+    assert other_client.read_events() == []
 
 
 def close_api_subscriptions():
