@@ -115,6 +115,8 @@ def withdraw_alerts(*, event_keys: Collection[str], user_id: UUID | None = None)
     if user_id is None:
         batches.delete()
         deliveries.delete()
+        # The Alert row stays to keep its key used, but its text can quote a deleted post.
+        AlertMessage.objects.filter(alert__event_key__in=event_keys).delete()
     else:
         device_ids = set(Device.objects.filter(user_id=user_id).values_list("id", flat=True))
         remove_devices_from_batches(batches=batches, device_ids=device_ids)

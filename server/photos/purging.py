@@ -23,8 +23,12 @@ def remove_deleted_photos() -> None:
     """Remove files, then rows. After a storage failure the remaining rows wait for the next run."""
     try:
         for photo in Photo.objects.filter(status=PhotoStatus.DELETED):
-            default_storage.delete(photo.file_name)
-            default_storage.delete(photo.thumbnail_name)
+            remove_photo_files(photo)
             photo.delete()
     except STORAGE_ERRORS as error:
         logger.error("Removing a photo failed: %s", type(error).__name__)
+
+
+def remove_photo_files(photo: Photo) -> None:
+    default_storage.delete(photo.file_name)
+    default_storage.delete(photo.thumbnail_name)

@@ -12,7 +12,7 @@ from core.scheduling import enqueue_on_commit
 from photos.errors import PhotoUnavailableError, StorageUnavailableError
 from photos.models import Photo, PhotoStatus
 from photos.processing import process_photo
-from photos.purging import STORAGE_ERRORS
+from photos.purging import STORAGE_ERRORS, remove_photo_files
 from photos.tasks import purge_photos
 
 logger = logging.getLogger(__name__)
@@ -27,6 +27,10 @@ def store_photo(*, file: File, uploader_id: UUID) -> Photo:
     try:
         default_storage.save(photo.file_name, ContentFile(processed.content))
         default_storage.save(photo.thumbnail_name, ContentFile(processed.thumbnail_content))
+        # An account deletion can have purged the row before these files existed.
+        if not Photo.objects.filter(id=photo.id, status=PhotoStatus.UNATTACHED).exists():
+            remove_photo_files(photo)
+            raise PhotoUnavailableError("The photo was deleted during its upload.")
     except STORAGE_ERRORS as error:
         logger.error("Saving a photo failed: %s", type(error).__name__)
         delete_photos(photos=Photo.objects.filter(id=photo.id))

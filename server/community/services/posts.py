@@ -83,7 +83,9 @@ def remove_post(*, post: Post, status: ContentStatus) -> None:
     delete_post_photos(posts=[post])
     if status == ContentStatus.DELETED:
         # The row stays, so that a late retry of its creation cannot publish it again.
-        Post.objects.filter(id=post.id).update(status=status, text="")
+        Post.objects.filter(id=post.id).update(
+            status=status, text="", commune_code="", lat=0, lng=0
+        )
         posts_erased.send(Post, post_ids=[post.id])
 
 

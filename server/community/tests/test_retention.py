@@ -62,6 +62,14 @@ def test_deletion_erases_the_text_and_photos(
     assert (Post.objects.get().text, default_storage.exists(photo.file_name)) == ("", False)
 
 
+def test_deletion_erases_the_position(member, member_client):
+    post = PostFactory(author=member)
+
+    member_client.delete(f"/posts/{post.id}")
+
+    assert Post.objects.values_list("commune_code", "lat", "lng").get() == ("", 0, 0)
+
+
 def test_account_deletion_removes_the_posts_at_once(member, member_client, api_client):
     PostFactory(author=member)
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -93,5 +94,22 @@ def test_purge_resumes_after_a_storage_failure(photo, settings):
     moved_root.rename(settings.MEDIA_ROOT)
 
     purge_photos()
+
+    assert list_stored_files() == []
+
+
+def test_photo_purged_during_its_upload_leaves_no_file():
+    save_file = default_storage.save
+
+    def purge_then_save(name, content):
+        delete_photos(photos=Photo.objects.all())
+        purge_photos()
+        return save_file(name, content)
+
+    with (
+        patch.object(default_storage, "save", purge_then_save),
+        pytest.raises(PhotoUnavailableError),
+    ):
+        create_photo()
 
     assert list_stored_files() == []
