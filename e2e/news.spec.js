@@ -62,7 +62,7 @@ test("one failing outlet is named and leaves the others", async ({
 
   await launchApp(page, { path: "/explore/news" });
 
-  await expect(page.getByTestId("news-missing-outlets")).toContainText(
+  await expect(page.getByTestId("provider-warning")).toContainText(
     "BioBioChile",
   );
   await expect(page.getByTestId("news-story").first()).toBeVisible();

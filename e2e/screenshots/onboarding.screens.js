@@ -1,4 +1,10 @@
-const { disconnectApi, launchApp, pickCity } = require("../support/app");
+const {
+  disconnectApi,
+  grantLocation,
+  launchApp,
+  pickCity,
+  POSITIONS,
+} = require("../support/app");
 const { expect, test } = require("../support/fixtures");
 
 const { captureScreen } = require("./capture");
@@ -22,23 +28,27 @@ test("onboarding", async ({ page }) => {
   await captureScreen(page, "onboarding-entry");
 });
 
-test("account", async ({ page }) => {
-  await launchApp(page);
-  await page.getByTestId("header-account").click();
-  await captureScreen(page, "account-guest");
-
-  await page.getByTestId("account-city").click();
-  await captureScreen(page, "city-picker");
+test("onboarding abroad", async ({ page }) => {
+  await grantLocation(page, POSITIONS.madrid);
+  await page.goto("/");
+  await page.getByTestId("onboarding-continue").click();
+  await page.getByTestId("onboarding-allow-location").click();
+  await expect(page.getByTestId("location-failure")).toBeVisible();
+  await captureScreen(page, "onboarding-city-abroad");
 });
 
-test("home", async ({ page }) => {
-  await launchApp(page);
-  await captureScreen(page, "home");
-  await captureScreen(page, "home-full", { isFullHeight: true });
-
+test("onboarding without a connection", async ({ page }) => {
   await disconnectApi(page);
-  await page.getByTestId("header-account").click();
-  await page.getByTestId("header-back").click();
-  await expect(page.getByTestId("offline-banner")).toBeVisible();
-  await captureScreen(page, "home-offline");
+  await page.goto("/");
+  await page.getByTestId("onboarding-continue").click();
+  await page.getByTestId("onboarding-pick-city").click();
+  await captureScreen(page, "onboarding-city-failed");
+});
+
+test("city picker", async ({ page }) => {
+  await launchApp(page, { city: "San Pedro de Atacama" });
+  await captureScreen(page, "home-long-city-name");
+
+  await page.getByTestId("home-city").click();
+  await captureScreen(page, "city-picker");
 });

@@ -4,8 +4,8 @@ import { openSettings } from "~/adapters/systemActions";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 
-/** Explains a `failure` of `useLocationRequest`. */
-export default function LocationFailure({ failure }) {
+/** Explains a `failure` of `useLocationRequest`. `hint` names an alternative. */
+export default function LocationFailure({ failure, hint }) {
   const { t } = useTranslation();
 
   if (!failure) {
@@ -15,9 +15,9 @@ export default function LocationFailure({ failure }) {
   return (
     <Notice
       testID="location-failure"
-      tone="warning"
+      tone={failure === "outsideChile" ? "info" : "warning"}
       icon="map-marker-off-outline"
-      text={t(`city.failures.${failure}`)}
+      text={[t(`city.failures.${failure}`), hint].filter(Boolean).join(" ")}
     >
       {failure === "blocked" && (
         <Button

@@ -61,7 +61,7 @@ export default function PharmacySummary({ pharmacy }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", gap: spacing.gap },
-  name: { flex: 1 },
+  heading: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.gap },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: "70%" },
   hours: { alignSelf: "flex-start", marginTop: spacing.small },
 });

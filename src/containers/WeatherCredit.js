@@ -19,7 +19,12 @@ export default function WeatherCredit({ color, style }) {
       onPress={() => openUrl(CREDIT_URL)}
       style={[styles.link, style]}
     >
-      <Text variant="caption" color={color} style={styles.text}>
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        style={styles.text}
+      >
         {CREDIT}
       </Text>
       <Icon name="open-in-new" size={12} color={color} />

@@ -38,7 +38,7 @@ export default function CityPicker() {
               isLoading={isLocating}
               onPress={handleUseLocation}
             />
-            <LocationFailure failure={failure} />
+            <LocationFailure failure={failure} hint={t("city.pickHint")} />
           </>
         }
       />

@@ -15,6 +15,7 @@ import ScrollContent from "~/containers/ScrollContent";
 import SourceWarning from "~/containers/SourceWarning";
 import useDateFormat from "~/hooks/useDateFormat";
 import useEarthquakeFormat from "~/hooks/useEarthquakeFormat";
+import useHasLargeText from "~/hooks/useHasLargeText";
 import { fitRegion } from "~/lib/mapRegion";
 import { capitalizeText } from "~/lib/text";
 import { spacing } from "~/theme";
@@ -27,6 +28,7 @@ export default function Report({ earthquake, query }) {
   const { t } = useTranslation();
   const { formatAge, formatDate, formatTime, getLocalDate } = useDateFormat();
   const { formatDepth, formatDistance, formatTitle } = useEarthquakeFormat();
+  const hasLargeText = useHasLargeText();
   const { id, place, time, agency, url } = earthquake;
   const region = useMemo(
     () => fitRegion([earthquake], REGION_DEGREES),
@@ -56,7 +58,7 @@ export default function Report({ earthquake, query }) {
         </View>
       )}
       <Card>
-        <View style={styles.summary}>
+        <View style={hasLargeText ? styles.stackedSummary : styles.summary}>
           <MagnitudeBadge earthquake={earthquake} isLarge />
           <View style={styles.heading}>
             <Text role="heading" variant="figure">
@@ -114,7 +116,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.tiny,
   },
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.medium },
-  heading: { flex: 1, alignItems: "flex-start", gap: spacing.tiny },
+  stackedSummary: { alignItems: "flex-start", gap: spacing.small },
+  heading: { flexShrink: 1, alignItems: "flex-start", gap: spacing.tiny },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.small },
   action: { flexGrow: 1 },
   credit: { textAlign: "center" },

@@ -8,7 +8,7 @@ import News from "~/scenes/News";
 
 const SCENES = { finance: Finance, news: News, movies: Movies };
 
-/** Entertainment & Finance. Each scene renders its own Screen, with `tabs` as header content. */
+/** Entertainment & Finance. Each scene passes its props to its own Screen. */
 export default function Explore() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export default function Explore() {
   return (
     <Scene
       title={t("home.explore.title")}
-      tabs={
+      headerContent={
         <TopTabs
           testID="explore-tab"
           options={options}

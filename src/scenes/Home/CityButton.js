@@ -25,7 +25,7 @@ export default function CityButton() {
       <Text
         variant="title"
         color="onHeader"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.3}
         style={styles.name}
       >

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
+import Text from "~/components/Text";
 import MagnitudeBadge from "~/containers/MagnitudeBadge";
 import SourceCard from "~/containers/SourceCard";
 import useDateFormat from "~/hooks/useDateFormat";
@@ -30,15 +31,19 @@ export default function EarthquakeTile({ response: { data, source } }) {
         <ListRow
           leading={<MagnitudeBadge earthquake={earthquake} />}
           title={earthquake.place}
-          subtitle={[
-            // The warning pill takes the place of the caption.
-            ...(source.isAvailable ? [] : [age]),
-            formatDepth(earthquake),
-            formatDistance(earthquake),
-          ].join(" · ")}
+          // The warning pill takes the place of the caption, so the age moves here.
+          subtitle={
+            source.isAvailable
+              ? formatDepth(earthquake)
+              : `${age} · ${formatDepth(earthquake)}`
+          }
           trailing={<Icon name="chevron-right" color="secondaryText" />}
           style={styles.row}
-        />
+        >
+          <Text variant="caption" color="secondaryText">
+            {formatDistance(earthquake)}
+          </Text>
+        </ListRow>
       )}
     </SourceCard>
   );

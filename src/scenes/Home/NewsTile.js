@@ -19,6 +19,7 @@ export default function NewsTile({ response: { data, source } }) {
       source={source}
       icon="newspaper-variant-outline"
       title={t("news.tileTitle")}
+      caption={t("news.tileCaption")}
     >
       {stories.length === 0 ? (
         <Text color="secondaryText">{t("news.empty.text")}</Text>

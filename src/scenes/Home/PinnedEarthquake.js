@@ -43,6 +43,7 @@ export default function PinnedEarthquake({ response }) {
         }
         style={styles.row}
       />
+      <Text>{t("earthquakes.coastAdvice")}</Text>
       <Button
         testID="home-safety"
         isCompact

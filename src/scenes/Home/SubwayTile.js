@@ -26,7 +26,7 @@ export default function SubwayTile({ response: { data, source } }) {
       icon="subway-variant"
       title={t("transport.subway.tileTitle")}
       trailing={summary && <Pill {...summary.pill} />}
-      onPress={() => navigation.navigate("Transport")}
+      onPress={() => navigation.navigate("Transport", { section: "subway" })}
     >
       {network && <SubwayOverview network={network} />}
       {details !== "" && (

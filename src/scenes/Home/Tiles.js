@@ -7,6 +7,7 @@ import NewsTile from "./NewsTile";
 import NotificationInvite from "./NotificationInvite";
 import PharmacyTile from "./PharmacyTile";
 import PinnedEarthquake from "./PinnedEarthquake";
+import RestrictionAlert from "./RestrictionAlert";
 import SubwayTile from "./SubwayTile";
 import WeatherAlerts from "./WeatherAlerts";
 import WeatherTile from "./WeatherTile";
@@ -16,6 +17,7 @@ export default function Tiles({ home }) {
     <>
       <PinnedEarthquake response={home.earthquakes} />
       <WeatherAlerts response={home.weather} />
+      <RestrictionAlert />
       <WeatherTile response={home.weather} />
       <EarthquakeTile response={home.earthquakes} />
       <NotificationInvite />

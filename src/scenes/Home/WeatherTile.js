@@ -19,6 +19,10 @@ import { weatherColors } from "~/theme/weatherColors";
 
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
+function formatRange({ minC, maxC }) {
+  return `${formatTemperature(minC)} / ${formatTemperature(maxC)}`;
+}
+
 function TomorrowRow({ day }) {
   const { t } = useTranslation();
   const { formatPercent } = useNumberFormat();
@@ -26,8 +30,7 @@ function TomorrowRow({ day }) {
   return (
     <View style={[styles.row, styles.tomorrow]}>
       <Text variant="label" color="onHeader">
-        {t("common.tomorrow")} {formatTemperature(day.minC)} /{" "}
-        {formatTemperature(day.maxC)}
+        {t("common.tomorrow")} {formatRange(day)}
       </Text>
       {day.rainProb !== null && (
         <View style={styles.rain}>
@@ -58,7 +61,7 @@ export default function WeatherTile({ response: { data, source } }) {
     );
   }
 
-  const { current, condition, isNight, tomorrow, gradient } = forecast;
+  const { current, condition, isNight, today, tomorrow, gradient } = forecast;
   return (
     <LinearGradient colors={gradient} {...DIAGONAL} style={styles.tile}>
       <Touchable
@@ -75,20 +78,31 @@ export default function WeatherTile({ response: { data, source } }) {
             style={styles.warning}
           />
         )}
-        <View style={styles.row}>
-          <View style={styles.current}>
-            <Text variant="display" color="onHeader">
+        <View>
+          <View style={styles.row}>
+            <Text
+              variant="display"
+              color="onHeader"
+              maxFontSizeMultiplier={1.4}
+            >
               {formatTemperature(current?.tempC)}
             </Text>
+            <WeatherIllustration
+              name={condition.name}
+              isNight={isNight}
+              size={68}
+            />
+          </View>
+          <View style={styles.row}>
             <Text variant="rowTitle" color="onHeader">
               {t(`weather.conditions.${condition.name}`)}
             </Text>
+            {today && (
+              <Text variant="label" color="onHeader">
+                {t("common.today")} {formatRange(today)}
+              </Text>
+            )}
           </View>
-          <WeatherIllustration
-            name={condition.name}
-            isNight={isNight}
-            size={80}
-          />
         </View>
         {tomorrow && <TomorrowRow day={tomorrow} />}
       </Touchable>
@@ -112,7 +126,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.small,
   },
-  current: { flex: 1 },
   tomorrow: {
     paddingTop: spacing.gap,
     borderTopWidth: 1,

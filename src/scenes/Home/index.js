@@ -35,7 +35,7 @@ export default function Home() {
           <LoadFailure error={error} onRetry={refetch}>
             <Button
               mode="text"
-              label={t("home.safety")}
+              label={t("safety.title")}
               onPress={() => navigation.navigate("Safety")}
             />
           </LoadFailure>

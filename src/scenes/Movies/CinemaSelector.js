@@ -6,7 +6,7 @@ import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
 
-import OptionDialog from "./OptionDialog";
+import OptionSheet from "./OptionSheet";
 
 export default function CinemaSelector({ cinemas, cinema, onChange }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export default function CinemaSelector({ cinemas, cinema, onChange }) {
         {...pickerProps}
       />
       {isOpen && (
-        <OptionDialog
+        <OptionSheet
           title={t("movies.chooseCinema")}
           options={cinemas.map(({ url, name, address }) => ({
             value: url,

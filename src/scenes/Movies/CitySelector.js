@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import useNumberFormat from "~/hooks/useNumberFormat";
 
-import OptionDialog from "./OptionDialog";
+import OptionSheet from "./OptionSheet";
 
 /** `city` is the one of `cities` that is on screen, if any. */
 export default function CitySelector({ cities, city, onChange }) {
@@ -36,7 +36,7 @@ export default function CitySelector({ cities, city, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <OptionDialog
+        <OptionSheet
           title={t("movies.chooseCity")}
           options={options}
           value={city?.code}

@@ -3,11 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import EmptyMessage from "~/components/EmptyMessage";
 import Text from "~/components/Text";
-import Screen from "~/containers/Screen";
-import ScrollContent from "~/containers/ScrollContent";
-import SourceContent from "~/containers/SourceContent";
-import SourceFooter from "~/containers/SourceFooter";
-import SourceWarning from "~/containers/SourceWarning";
+import SourceScreen from "~/containers/SourceScreen";
 import useNow from "~/hooks/useNow";
 import { spacing } from "~/theme";
 
@@ -58,26 +54,18 @@ function Listings({ listings, cities, city, timeZone, selectCity }) {
   );
 }
 
-export default function Movies({ title, tabs }) {
+export default function Movies(screenProps) {
   const { query, ...selection } = useMovies();
 
   return (
-    <Screen
+    <SourceScreen
       testID="movies-screen"
-      title={title}
-      headerContent={tabs}
-      updatedAt={query.updatedAt}
+      query={query}
+      skeletonRowCounts={[1, 3, 3]}
+      {...screenProps}
     >
-      <SourceContent query={query} skeletonRowCounts={[1, 3, 3]}>
-        {(listings) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <SourceWarning source={query.source} />
-            <Listings listings={listings} {...selection} />
-            <SourceFooter source={query.source} />
-          </ScrollContent>
-        )}
-      </SourceContent>
-    </Screen>
+      {(listings) => <Listings listings={listings} {...selection} />}
+    </SourceScreen>
   );
 }
 

@@ -13,11 +13,16 @@ export default function CityStep({ locationFailure, onSelect, onBack }) {
   return (
     <Screen title={t("city.title")} onBack={onBack}>
       <CityList
-        header={<LocationFailure failure={locationFailure} />}
+        header={
+          <LocationFailure
+            failure={locationFailure}
+            hint={t("city.pickHint")}
+          />
+        }
         failureAction={
           <Button
             mode="text"
-            label={t("home.safety")}
+            label={t("safety.title")}
             onPress={() => navigation.navigate("Safety")}
           />
         }

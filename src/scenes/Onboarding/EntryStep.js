@@ -6,7 +6,7 @@ import useCommune from "~/hooks/useCommune";
 import BenefitList from "./BenefitList";
 import StepLayout from "./StepLayout";
 
-export default function EntryStep({ onContinueAsGuest, onSignIn }) {
+export default function EntryStep({ onContinueAsGuest, onSignIn, onBack }) {
   const { t } = useTranslation();
   const { name } = useCommune();
 
@@ -15,6 +15,7 @@ export default function EntryStep({ onContinueAsGuest, onSignIn }) {
       icon="check-bold"
       title={t("onboarding.entry.title")}
       subtitle={t("onboarding.entry.text", { name })}
+      onBack={onBack}
       actions={
         <>
           <Button

@@ -5,7 +5,12 @@ import Button from "~/components/Button";
 import BenefitList from "./BenefitList";
 import StepLayout from "./StepLayout";
 
-export default function LocationStep({ isLocating, onAllow, onPickCity }) {
+export default function LocationStep({
+  isLocating,
+  onAllow,
+  onPickCity,
+  onBack,
+}) {
   const { t } = useTranslation();
 
   return (
@@ -13,6 +18,7 @@ export default function LocationStep({ isLocating, onAllow, onPickCity }) {
       icon="map-marker-radius"
       title={t("onboarding.location.title")}
       subtitle={t("onboarding.location.text")}
+      onBack={onBack}
       actions={
         <>
           <Button

@@ -50,6 +50,7 @@ export default function Onboarding() {
           isLocating={isLocating}
           onAllow={handleAllowLocation}
           onPickCity={() => setStep("city")}
+          onBack={goBack}
         />
       );
     case "city":
@@ -65,6 +66,7 @@ export default function Onboarding() {
         <EntryStep
           onContinueAsGuest={() => finishOnboarding(["Main"])}
           onSignIn={() => finishOnboarding(["Main", "SignIn"])}
+          onBack={goBack}
         />
       );
   }

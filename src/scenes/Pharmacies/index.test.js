@@ -46,7 +46,7 @@ test("sends only a coarse position", async () => {
 test.each([
   ["Abierta hasta las 21:00", {}],
   [
-    "Abierta hasta mañana 08:59",
+    "Abierta hasta mañana a las 08:59",
     { closes: "08:59", closesAt: "2026-07-15T08:59:00-04:00" },
   ],
   [

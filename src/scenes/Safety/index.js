@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { openUrl, shareText } from "~/adapters/systemActions";
 import Button from "~/components/Button";
@@ -7,6 +8,7 @@ import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
 import Notice from "~/components/Notice";
 import SectionTitle from "~/components/SectionTitle";
+import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import ScrollContent from "~/containers/ScrollContent";
 
@@ -89,11 +91,15 @@ function Section({ name, tone, steps }) {
             icon={icon}
             tone={tone}
             title={t(`safety.${name}.${step}.title`)}
-            subtitle={t(`safety.${name}.${step}.text`)}
             hasDivider={index > 0}
-          />
+            style={styles.step}
+          >
+            <Text>{t(`safety.${name}.${step}.text`)}</Text>
+          </ListRow>
         ))}
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({ step: { alignItems: "flex-start" } });

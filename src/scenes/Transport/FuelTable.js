@@ -6,7 +6,7 @@ import useCommune from "~/hooks/useCommune";
 import useNumberFormat from "~/hooks/useNumberFormat";
 import { spacing } from "~/theme";
 
-const PRICE_COLUMN_WIDTH = 76;
+const PRICE_COLUMN_WIDTH = 72;
 
 /** With `isRegional`, the local column holds the region's medians throughout. */
 export default function FuelTable({ rows, isRegional }) {
@@ -79,10 +79,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "baseline",
     justifyContent: "flex-end",
-    columnGap: spacing.tiny,
+    columnGap: spacing.gap,
   },
   areaName: { flex: 1, textAlign: "right" },
   name: { flexGrow: 1 },
-  prices: { maxWidth: "100%", flexDirection: "row", gap: spacing.tiny },
+  prices: { maxWidth: "100%", flexDirection: "row", gap: spacing.gap },
   price: { flexShrink: 1, textAlign: "right" },
 });

@@ -50,6 +50,7 @@ export default function RestrictionCard({ data, source, icon, title, testID }) {
           text={t("transport.restriction.episodesUnavailable")}
         />
       )}
+      <VehicleRow />
       {activeDay && (
         <Text variant="caption" color="secondaryText">
           {t("transport.restriction.rules")}
@@ -57,7 +58,6 @@ export default function RestrictionCard({ data, source, icon, title, testID }) {
           {t("transport.restriction.credit", { credit: activeDay.credit })}
         </Text>
       )}
-      <VehicleRow />
     </Card>
   );
 }

@@ -7,11 +7,11 @@ import Pill from "~/components/Pill";
 import Text from "~/components/Text";
 import useDateFormat from "~/hooks/useDateFormat";
 import useNow from "~/hooks/useNow";
+import { getVerdict, hasEnded, VERDICT_STYLES } from "~/lib/restriction";
 import { useVehicleStore } from "~/stores/vehicle";
 import { spacing } from "~/theme";
 
 import DigitGroup from "./DigitGroup";
-import { getVerdict, VERDICT_STYLES } from "./verdict";
 
 const EPISODE_TONES = {
   alerta: "warning",
@@ -24,8 +24,8 @@ export default function RestrictionDay({ day }) {
   const { formatDate, formatDay } = useDateFormat();
   const now = useNow();
   const vehicle = useVehicleStore((state) => state.vehicle);
-  const hasEnded = day.active && now >= Date.parse(day.endsAt);
-  const verdict = vehicle && !hasEnded ? getVerdict(day, vehicle) : null;
+  const isOver = hasEnded(day, now);
+  const verdict = vehicle && !isOver ? getVerdict(day, vehicle) : null;
 
   return (
     <View testID={`restriction-${day.date}`} style={styles.day}>
@@ -34,7 +34,7 @@ export default function RestrictionDay({ day }) {
           {formatDay(day.date)}{" "}
           <Text color="secondaryText">{formatDate(day.date, "weekday")}</Text>
         </Text>
-        {hasEnded && (
+        {isOver && (
           <Pill tone="neutral" label={t("transport.restriction.ended")} />
         )}
         {verdict && (

@@ -14,7 +14,7 @@ export default function SubwayLineRow({ line }) {
 
   return (
     <View accessible testID={`subway-line-${line.line}`} style={styles.row}>
-      <SubwayLineBadge name={line.line} />
+      <SubwayLineBadge name={line.line} style={styles.badge} />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant="rowTitle">
@@ -55,11 +55,12 @@ function buildStyles({ colors }) {
       flexDirection: "row",
       alignItems: "flex-start",
       gap: spacing.gap,
-      paddingVertical: spacing.gap,
+      paddingVertical: 10,
       borderBottomWidth: 1,
       borderColor: colors.outline,
     },
-    content: { flex: 1, marginVertical: -spacing.tiny, gap: 2 },
+    badge: { marginTop: spacing.tiny },
+    content: { flex: 1, gap: 2 },
     heading: {
       flexDirection: "row",
       flexWrap: "wrap",

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Button from "~/components/Button";
-import Notice from "~/components/Notice";
 import Text from "~/components/Text";
+import ProviderWarning from "~/containers/ProviderWarning";
 import SourceCard from "~/containers/SourceCard";
 import useDateFormat from "~/hooks/useDateFormat";
+import { spacing } from "~/theme";
 
 import TrafficAlertRow from "./TrafficAlertRow";
 
@@ -21,9 +22,6 @@ export default function TrafficCard({ data: alerts, ...cardProps }) {
   const visibleAlerts = isExpanded
     ? alerts
     : alerts.slice(0, COLLAPSED_ALERT_COUNT);
-  const failedProviderNames = source.providers
-    .filter((provider) => !provider.isAvailable)
-    .map((provider) => provider.name);
 
   return (
     <SourceCard
@@ -32,29 +30,23 @@ export default function TrafficCard({ data: alerts, ...cardProps }) {
       })}
       {...cardProps}
     >
-      {source.isAvailable && failedProviderNames.length > 0 && (
-        <Notice
-          testID="traffic-provider-warning"
-          tone="warning"
-          icon="alert-outline"
-          text={t("transport.traffic.providersUnavailable", {
-            names: failedProviderNames.join(", "),
-          })}
-        />
+      <ProviderWarning source={source} />
+      {alerts.length === 0 ? (
+        <View>
+          <Text variant="rowTitle">{t("transport.traffic.emptyTitle")}</Text>
+          <Text color="secondaryText">{t("transport.traffic.emptyText")}</Text>
+        </View>
+      ) : (
+        <View style={styles.rows}>
+          {visibleAlerts.map((alert, index) => (
+            <TrafficAlertRow
+              key={alert.id}
+              alert={alert}
+              hasDivider={index > 0}
+            />
+          ))}
+        </View>
       )}
-      <View>
-        {visibleAlerts.map((alert, index) => (
-          <TrafficAlertRow key={alert.id} alert={alert} isFirst={index === 0} />
-        ))}
-        {alerts.length === 0 && (
-          <>
-            <Text variant="rowTitle">{t("transport.traffic.emptyTitle")}</Text>
-            <Text color="secondaryText">
-              {t("transport.traffic.emptyText")}
-            </Text>
-          </>
-        )}
-      </View>
       {hiddenCount > 0 && (
         <Button
           testID="traffic-toggle"
@@ -72,3 +64,5 @@ export default function TrafficCard({ data: alerts, ...cardProps }) {
     </SourceCard>
   );
 }
+
+const styles = StyleSheet.create({ rows: { marginVertical: -spacing.small } });

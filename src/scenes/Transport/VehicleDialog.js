@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import Button from "~/components/Button";
-import Icon from "~/components/Icon";
-import ListRow from "~/components/ListRow";
+import RadioRow from "~/components/RadioRow";
 import Text from "~/components/Text";
 import { removeVehicle, saveVehicle, VEHICLE_GROUPS } from "~/stores/vehicle";
 import { spacing } from "~/theme";
@@ -40,23 +39,13 @@ export default function VehicleDialog({ vehicle, onClose }) {
           <DigitPicker value={digit} onChange={setDigit} />
           <View role="radiogroup" aria-label={t("transport.vehicle.group")}>
             {VEHICLE_GROUPS.map((option, index) => (
-              <ListRow
+              <RadioRow
                 key={option}
                 testID={`vehicle-group-${option}`}
-                role="radio"
-                aria-checked={option === group}
+                isSelected={option === group}
                 hasDivider={index > 0}
                 title={t(`transport.vehicle.groups.${option}.title`)}
                 subtitle={t(`transport.vehicle.groups.${option}.text`)}
-                trailing={
-                  <Icon
-                    name={
-                      option === group ? "radiobox-marked" : "radiobox-blank"
-                    }
-                    size={24}
-                    color={option === group ? "primary" : "control"}
-                  />
-                }
                 onPress={() => setGroup(option)}
               />
             ))}

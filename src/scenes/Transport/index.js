@@ -1,15 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import LoadFailure from "~/components/LoadFailure";
 import ScrollContent from "~/containers/ScrollContent";
 import TabScreen from "~/containers/TabScreen";
 
 import Section from "./Section";
+import useSectionScroll from "./useSectionScroll";
 import useTransport from "./useTransport";
 
 export default function Transport() {
   const { t } = useTranslation();
   const { queries, error, updatedAt, refetch } = useTransport();
+  const { scrollRef, setSectionOffset } = useSectionScroll();
 
   return (
     <TabScreen
@@ -17,12 +20,19 @@ export default function Transport() {
       title={t("common.tabs.Transport")}
       updatedAt={updatedAt}
     >
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent ref={scrollRef} onRefresh={refetch}>
         {error ? (
           <LoadFailure error={error} onRetry={refetch} />
         ) : (
           Object.entries(queries).map(([name, query]) => (
-            <Section key={name} name={name} query={query} />
+            <View
+              key={name}
+              onLayout={({ nativeEvent }) =>
+                setSectionOffset(name, nativeEvent.layout.y)
+              }
+            >
+              <Section name={name} query={query} />
+            </View>
           ))
         )}
       </ScrollContent>

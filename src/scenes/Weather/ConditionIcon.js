@@ -27,7 +27,7 @@ export default function ConditionIcon({ weatherCode, isNight = false }) {
     <Icon
       name={isNight ? night : day}
       size={24}
-      color={isSunny && !isNight ? "high" : "primary"}
+      color={isSunny && !isNight ? "sun" : "primary"}
     />
   );
 }

@@ -21,9 +21,11 @@ export default {
   offline: "Offline",
   updatedAt: "Updated {{time}}",
   sourceUnavailable: "Source unavailable",
+  providersUnavailable:
+    "Source unavailable: {{names}}. Some items may be missing.",
   lastValue: "Last data received: {{age}}",
-  noData: "We have not received data from this source yet. We keep trying.",
-  loadFailed: "We could not load this",
+  noData: "We haven't received data from this source yet. We'll keep trying.",
+  loadFailed: "We couldn't load this",
   disclaimer:
     "Unofficial app, not affiliated with any government or agency. Its data is informational only.",
   crash: {

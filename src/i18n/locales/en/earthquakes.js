@@ -2,6 +2,8 @@ export default {
   title: "Earthquakes",
   latest: "Latest earthquake",
   pinned: "Strong earthquake in your area",
+  coastAdvice:
+    "If you are on the coast and it was hard to stay standing, go to high ground without waiting for an alert.",
   whatToDo: "What to do now",
   eventTitle: "Magnitude {{magnitude}} earthquake",
   depth: "{{depth}}\u00a0km deep",
@@ -15,7 +17,7 @@ export default {
   },
   empty: {
     title: "No earthquakes to show",
-    all: "The source has not reported any yet.",
+    all: "The source hasn't reported any yet.",
     moderate: "None of the last 50 reached magnitude 4.0.",
     nearby: "None of the last 50 was within {{radius}} km.",
     felt: "None of the last 50 was reported as felt.",
@@ -32,7 +34,9 @@ export default {
     time: "Local time",
     depth: "Depth",
     magnitude: "Magnitude",
-    epicenter: "Epicenter",
+    epicenter: "Epicentre",
+    latitude: "{{degrees}}°\u00a0S",
+    longitude: "{{degrees}}°\u00a0W",
     report: "{{agency}} report",
     credits: {
       csn: "Source: Centro Sismológico Nacional de la Universidad de Chile.",

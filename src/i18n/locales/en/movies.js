@@ -1,7 +1,7 @@
 export default {
   tileTitle: "Now showing",
-  chooseCity: "Choose a city",
-  chooseCinema: "Choose a cinema",
+  chooseCity: "Pick a city",
+  chooseCinema: "Pick a cinema",
   changeCity: "{{name}}. Change city",
   changeCinemaHint: "Changes the cinema",
   cinemaCount_one: "{{count}} cinema",
@@ -29,6 +29,6 @@ export default {
   },
   noShowtimes: {
     title: "No showtimes left",
-    text: "Cinemark has not published the next days yet. Listings change on Thursdays.",
+    text: "Cinemark hasn't published the next days yet. Listings change on Thursdays.",
   },
 };

@@ -2,12 +2,12 @@ export default {
   tagline: "What is happening in Chile, right away.",
   location: {
     title: "Where are you?",
-    text: "With your location we show you what is nearby.",
+    text: "So we can show you what is nearby.",
     pickCity: "Pick my city",
   },
   entry: {
     title: "All set",
-    text: "We will show you what is happening in {{name}}.",
+    text: "We'll show you what is happening in {{name}}.",
     guest: "Continue as guest",
     signIn: "Sign in",
   },
@@ -17,7 +17,7 @@ export default {
       text: "We tell you when it matters",
     },
     services: {
-      title: "Pharmacies, subway and fuel",
+      title: "Pharmacies, Metro and fuel",
       text: "What you need, near you",
     },
     community: {

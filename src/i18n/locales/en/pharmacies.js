@@ -27,11 +27,11 @@ export default {
   },
   map: {
     cluster: "{{count}} pharmacies. Zoom in",
-    unlocated: "{{count}} more, without a location, in the list",
+    unlocated: "The list has {{count}} more without a map position",
   },
   empty: {
     title: "No current shifts",
-    text: "The shifts we know of have ended, and the new ones have not arrived yet.",
+    text: "The shifts we know of have ended, and the new ones haven't arrived yet.",
     action: "Open the ministry's map",
   },
   advice: "Shifts can change. If you can, call before you go.",

@@ -11,7 +11,7 @@ export default {
     earthquakes: "Earthquakes",
     weather: "Weather",
     fuel: "Fuel",
-    subway: "Subway",
+    subway: "Metro",
     restrictions: "Driving restriction",
     traffic: "Traffic",
     pharmacies: "On-duty pharmacies",

@@ -33,7 +33,7 @@ export default {
     title: "Driving restriction",
     groups: { catalytic: "Green seal", nonCatalytic: "No green seal" },
     rules:
-      "Green seal: only cars registered before Sept 2011.\nNo green seal: every digit inside the Américo Vespucio ring road.",
+      "It goes by the plate's last digit.\nGreen seal (catalytic): only cars registered before Sept 2011.\nNo green seal: every digit inside the Américo Vespucio ring road.",
     credit: "Source: {{credit}}",
     ended: "Ended",
     expired: "Connect to see today's restriction.",
@@ -46,6 +46,12 @@ export default {
       out_of_season: "Out of season. The restriction runs from May to August.",
       not_published:
         "We don't have this year's official calendar yet. Check the digits at mtt.gob.cl.",
+    },
+    alerts: {
+      restricted: "{{day}} your vehicle is restricted",
+      restrictedInsideRing:
+        "{{day}} your vehicle is restricted inside the ring road",
+      possiblyRestricted: "{{day}} your vehicle may be restricted",
     },
     verdicts: {
       restricted: "Applies to you",
@@ -71,7 +77,8 @@ export default {
   vehicle: {
     title: "Your vehicle",
     add: "Does it apply to you?",
-    addHint: "Save your digit. It stays on this phone.",
+    addHint:
+      "Save your digit on this phone, and Home will tell you when it does.",
     saved: "Your plate ends in {{digit}}",
     digit: "Last digit of the plate",
     group: "Vehicle group",
@@ -125,8 +132,6 @@ export default {
     title: "Traffic",
     emptyTitle: "No reports right now",
     emptyText: "The sources list no incidents. There may still be congestion.",
-    providersUnavailable:
-      "Source unavailable: {{names}}. Reports may be missing.",
     showMore: "Show {{count}} more",
     showLess: "Show less",
     untitled: "Traffic notice",

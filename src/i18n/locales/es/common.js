@@ -21,6 +21,8 @@ export default {
   offline: "Sin conexión",
   updatedAt: "Actualizado {{time}}",
   sourceUnavailable: "Fuente no disponible",
+  providersUnavailable:
+    "Fuente no disponible: {{names}}. Puede faltar información.",
   lastValue: "Último dato recibido: {{age}}",
   noData: "Todavía no recibimos datos de esta fuente. Seguimos intentando.",
   loadFailed: "No pudimos cargar esto",

@@ -2,6 +2,8 @@ export default {
   title: "Sismos",
   latest: "Último sismo",
   pinned: "Sismo fuerte en tu zona",
+  coastAdvice:
+    "Si estás en la costa y te costó mantenerte en pie, evacúa a un lugar alto sin esperar una alerta.",
   whatToDo: "Qué hacer ahora",
   eventTitle: "Sismo de magnitud {{magnitude}}",
   depth: "{{depth}}\u00a0km de profundidad",
@@ -33,6 +35,8 @@ export default {
     depth: "Profundidad",
     magnitude: "Magnitud",
     epicenter: "Epicentro",
+    latitude: "{{degrees}}°\u00a0S",
+    longitude: "{{degrees}}°\u00a0O",
     report: "Informe {{agency}}",
     credits: {
       csn: "Fuente: Centro Sismológico Nacional de la Universidad de Chile.",

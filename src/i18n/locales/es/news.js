@@ -1,10 +1,10 @@
 export default {
   tileTitle: "Titulares",
+  tileCaption: "Nacional",
   seeAll: "Ver todas las noticias",
   top: "Lo más importante",
   latest: "Lo último",
   outletCount: "En {{count}} medios",
-  missingOutlets: "Sin noticias nuevas de: {{names}}.",
   empty: {
     title: "Sin titulares por ahora",
     text: "Los medios no han publicado noticias nacionales recientes.",

@@ -1,8 +1,8 @@
 export default {
-  tagline: "Lo que pasa en Chile, al tiro.",
+  tagline: "Lo que pasa en Chile, al\u00a0tiro.",
   location: {
     title: "¿Dónde estás?",
-    text: "Con tu ubicación te mostramos lo que tienes cerca.",
+    text: "Así te mostramos lo que tienes cerca.",
     pickCity: "Elegir mi ciudad",
   },
   entry: {
@@ -20,7 +20,7 @@ export default {
     community: { title: "Tu barrio", text: "Publicaciones que duran 24 horas" },
     weather: {
       title: "El clima de tu comuna",
-      text: "Cambia solo cuando viajas",
+      text: "Se actualiza cuando viajas",
     },
     distance: {
       title: "Distancias reales",

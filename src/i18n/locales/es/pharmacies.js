@@ -6,7 +6,7 @@ export default {
   hours: {
     permanent: "Abierta 24 horas",
     open: "Abierta hasta las {{closes}}",
-    openUntilTomorrow: "Abierta hasta mañana {{closes}}",
+    openUntilTomorrow: "Abierta hasta mañana a las {{closes}}",
     closingSoon: "Cierra pronto, a las {{closes}}",
     later: "Abre a las {{opens}}, hasta las {{closes}}",
     laterDay: "Abre el {{day}} de {{opens}} a {{closes}}",
@@ -27,7 +27,7 @@ export default {
   },
   map: {
     cluster: "{{count}} farmacias. Acercar",
-    unlocated: "{{count}} más, sin ubicación, en la lista",
+    unlocated: "Hay {{count}} más en la lista, sin ubicación en el mapa",
   },
   empty: {
     title: "Sin turnos vigentes",

@@ -48,6 +48,11 @@ export default {
       not_published:
         "Aún no tenemos el calendario oficial de este año. Revisa los dígitos en mtt.gob.cl.",
     },
+    alerts: {
+      restricted: "{{day}} te toca restricción",
+      restrictedInsideRing: "{{day}} te toca restricción dentro de Vespucio",
+      possiblyRestricted: "{{day}} podría tocarte restricción",
+    },
     verdicts: {
       restricted: "Te toca",
       restrictedInsideRing: "Te toca dentro de Vespucio",
@@ -72,7 +77,8 @@ export default {
   vehicle: {
     title: "Tu vehículo",
     add: "¿Te toca a ti?",
-    addHint: "Guarda tu dígito. Queda solo en este teléfono.",
+    addHint:
+      "Guarda tu dígito en este teléfono y lo verás en Inicio cuando te toque.",
     saved: "Tu patente termina en {{digit}}",
     digit: "Último dígito de la patente",
     group: "Tipo de vehículo",
@@ -126,8 +132,6 @@ export default {
     title: "Tránsito",
     emptyTitle: "Sin reportes por ahora",
     emptyText: "Las fuentes no informan incidentes. Igual puede haber taco.",
-    providersUnavailable:
-      "Fuente no disponible: {{names}}. Pueden faltar reportes.",
     showMore: "Ver {{count}} más",
     showLess: "Ver menos",
     untitled: "Aviso de tránsito",

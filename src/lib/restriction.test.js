@@ -4,7 +4,7 @@ import {
   buildRestrictionDay,
 } from "~/testing/factories/transport";
 
-import { getVerdict } from "./verdict";
+import { getVerdict } from "./restriction";
 
 test.each([
   ["catalytic", 0, "restricted"],

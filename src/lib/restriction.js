@@ -5,6 +5,10 @@ export const VERDICT_STYLES = {
   unrestricted: { tone: "normal", icon: "check" },
 };
 
+export function hasEnded(day, now) {
+  return day.active && now >= Date.parse(day.endsAt);
+}
+
 /** Returns the key of VERDICT_STYLES for `vehicle` on `day`, or null without a calendar. */
 export function getVerdict(day, { digit, group }) {
   if (day.state === "not_published") {
