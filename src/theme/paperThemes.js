@@ -1,8 +1,5 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from "react-native-paper";
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme, which would bundle all of Paper.
+import { configureFonts, DefaultTheme } from "react-native-paper";
 
 import { darkPalette, lightPalette } from "./colors";
 import { fontFamilies, textVariants } from "./typography";
@@ -21,13 +18,14 @@ const fonts = {
   headlineSmall: { ...baseFont, ...textVariants.title },
 };
 
-function buildPaperTheme(baseTheme, palette) {
+function buildPaperTheme(palette, { dark }) {
   const { surface, text, secondaryText, tones } = palette;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onPrimaryContainer: palette.primary,
       secondaryContainer: palette.primaryContainer,
@@ -55,5 +53,5 @@ function buildPaperTheme(baseTheme, palette) {
   };
 }
 
-export const lightTheme = buildPaperTheme(MD3LightTheme, lightPalette);
-export const darkTheme = buildPaperTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = buildPaperTheme(lightPalette, { dark: false });
+export const darkTheme = buildPaperTheme(darkPalette, { dark: true });
