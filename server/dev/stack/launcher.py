@@ -14,12 +14,12 @@ from celery import Celery
 from dev.settings import PROVIDER_URLS
 from dev.stack.processes import HOST, SERVER_DIRECTORY, Process, ProcessError, is_port_open
 
-# Queues and thread count by worker name.
+# The options of each worker, as in docs/deployment.md.
 WORKERS = {
-    "sources": ("sources,default", 12),
-    "earthquake-push": ("earthquake_push", 2),
-    "push": ("push", 2),
-    "assistant": ("assistant", 2),
+    "sources": "--queues sources,default --pool threads --concurrency 16",
+    "earthquake-push": "--queues earthquake_push --concurrency 4",
+    "push": "--queues push --concurrency 2",
+    "assistant": "--queues assistant --pool threads --concurrency 2",
 }
 # The API trusts one proxy, and redirects a request that did not reach that proxy over HTTPS.
 PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
@@ -99,15 +99,13 @@ class Stack:
 
     def start_api(self, port: int) -> Process:
         command_line = f"""-m uvicorn config.asgi:application --host {HOST} --port {port}
-            --lifespan off --no-proxy-headers --no-access-log --ws-per-message-deflate false"""
+            --lifespan off --no-proxy-headers --ws-per-message-deflate false --ws-max-size 16384"""
         return self.start_server(f"api-{port}", _build_python_command(command_line), port=port)
 
     def start_worker(self, name: str) -> Process:
-        queues, thread_count = WORKERS[name]
         hostname = f"{name}@localhost"
         command_line = f"""-m celery --app config --quiet worker --hostname {hostname}
-            --queues {queues} --pool threads --concurrency {thread_count}
-            --without-gossip --without-mingle --without-heartbeat"""
+            {WORKERS[name]} --without-gossip --without-mingle --without-heartbeat"""
         return self.start_process(
             name, _build_python_command(command_line), is_ready=lambda: self._ping_worker(hostname)
         )

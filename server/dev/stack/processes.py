@@ -1,7 +1,10 @@
+import os
+import signal
 import socket
 import subprocess
 import time
 from collections.abc import Callable, Mapping, Sequence
+from contextlib import suppress
 from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
@@ -46,6 +49,8 @@ class Process:
                 stdin=subprocess.DEVNULL,
                 stdout=log,
                 stderr=log,
+                # `kill` reaches a prefork worker's children through this group.
+                process_group=0,
             )
 
     def wait_until_ready(self) -> "Process":
@@ -69,7 +74,9 @@ class Process:
             self.kill()
 
     def kill(self) -> None:
-        self._child.kill()
+        """Send SIGKILL to the process and to its children."""
+        with suppress(ProcessLookupError):
+            os.killpg(self.pid, signal.SIGKILL)
         self._child.wait()
 
     def _build_error(self, problem: str) -> ProcessError:
