@@ -37,7 +37,8 @@ def _describe_validation_error(error: ValidationError) -> dict[str, Any]:
     messages = [f"{name}: {' '.join(field_errors)}" for name, field_errors in fields.items()]
     return {
         "code": "invalid",
-        "detail": " ".join(messages),
+        # A message can quote the input, and UTF-8 cannot encode a lone surrogate.
+        "detail": " ".join(messages).encode(errors="backslashreplace").decode(),
         "fields": {name: [item.code for item in items] for name, items in fields.items()},
     }
 
