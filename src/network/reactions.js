@@ -1,10 +1,18 @@
+import { notifyManager } from "@tanstack/react-query";
+import { create } from "zustand";
+
 import { applyReaction } from "~/lib/posts";
 
 import { requestById, restartPostFetches, updatePost } from "./community";
 import { showErrorToast } from "./errorMessages";
 
-// The member's latest choice by post id, while a request for that post is in flight.
-const requestedKinds = new Map();
+// The member's latest choice by post id, while a request for that post is in flight. It stays out
+// of the query cache, where the response of a refetch would overwrite it.
+const usePendingKindsStore = create(() => ({}));
+
+function getPendingKind(postId) {
+  return usePendingKindsStore.getState()[postId];
+}
 
 function sendReaction(postId, kind) {
   return kind
@@ -12,42 +20,43 @@ function sendReaction(postId, kind) {
     : requestById("DELETE", "/posts/{id}/reaction", postId);
 }
 
-/**
- * Shows `kind`, or no reaction for null, at once. Requests for one post go one at a time, so the
- * last tap wins, and a failure restores the last reaction that the server confirmed.
- */
-export async function setReaction({ id, myReaction }, kind) {
-  const isInFlight = requestedKinds.has(id);
-  requestedKinds.set(id, kind);
-  updatePost(id, (post) => applyReaction(post, kind));
+/** Returns `{ myReaction, reactionCounts }` of `post`, including a choice that is in flight. */
+export function useReactions(post) {
+  const pendingKind = usePendingKindsStore((kinds) => kinds[post.id]);
+  return pendingKind === undefined ? post : applyReaction(post, pendingKind);
+}
+
+/** Sets the reaction to `kind`, or null. Requests go one at a time, so the last tap wins. */
+export async function setReaction(postId, kind) {
+  const isInFlight = getPendingKind(postId) !== undefined;
+  usePendingKindsStore.setState({ [postId]: kind });
   if (isInFlight) {
     return;
   }
 
-  let confirmedKind = myReaction;
   try {
-    let response;
+    let sentKind;
     do {
-      const nextKind = requestedKinds.get(id);
-      response = await sendReaction(id, nextKind);
-      confirmedKind = nextKind;
-    } while (requestedKinds.get(id) !== confirmedKind);
-    updatePost(id, () => ({
-      myReaction: response.myReaction,
-      reactionCounts: response.reactionCounts,
-    }));
-    restartPostFetches();
+      sentKind = getPendingKind(postId);
+      const { myReaction, reactionCounts } = await sendReaction(
+        postId,
+        sentKind,
+      );
+      updatePost(postId, () => ({ myReaction, reactionCounts }));
+      restartPostFetches();
+      // The cache notifies asynchronously. Until then, only the pending kind shows the reaction.
+      await new Promise(notifyManager.schedule);
+    } while (getPendingKind(postId) !== sentKind);
   } catch (error) {
-    updatePost(id, (post) => applyReaction(post, confirmedKind));
     showErrorToast(error);
   } finally {
-    requestedKinds.delete(id);
+    usePendingKindsStore.setState({ [postId]: undefined });
   }
 }
 
-/** Applies a `reaction:update` event, unless it could undo a reaction that is still in flight. */
+/** Applies a `reaction:update` event, unless it could count a reaction in flight a second time. */
 export function receiveReactionCounts({ postId, reactionCounts }) {
-  if (!requestedKinds.has(postId)) {
+  if (getPendingKind(postId) === undefined) {
     updatePost(postId, () => ({ reactionCounts }));
   }
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useRequireMember from "~/hooks/useRequireMember";
-import { setReaction } from "~/network/reactions";
+import { setReaction, useReactions } from "~/network/reactions";
 import { spacing } from "~/theme";
 
 import CountButton from "./CountButton";
@@ -13,10 +13,11 @@ const ICONS = { like: "thumb-up", alert: "alert", thanks: "hand-heart" };
 export default function ReactionBar({ post, onOpenReplies }) {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
+  const { myReaction, reactionCounts } = useReactions(post);
 
   function toggleReaction(kind) {
     selectionAsync();
-    setReaction(post, kind === post.myReaction ? null : kind);
+    setReaction(post.id, kind === myReaction ? null : kind);
   }
 
   return (
@@ -26,9 +27,9 @@ export default function ReactionBar({ post, onOpenReplies }) {
           key={kind}
           testID={`reaction-${kind}`}
           icon={icon}
-          count={post.reactionCounts[kind]}
-          isSelected={kind === post.myReaction}
-          aria-label={`${t(`community.reactions.${kind}`)}, ${post.reactionCounts[kind]}`}
+          count={reactionCounts[kind]}
+          isSelected={kind === myReaction}
+          aria-label={`${t(`community.reactions.${kind}`)}, ${reactionCounts[kind]}`}
           onPress={() => requireMember(() => toggleReaction(kind))}
         />
       ))}
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     marginTop: -spacing.tiny,
-    marginHorizontal: -spacing.small,
+    marginHorizontal: -spacing.gap,
   },
   replies: { marginLeft: "auto" },
 });
