@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { openUrl } from "~/adapters/systemActions";
 import Text from "~/components/Text";
@@ -7,42 +7,48 @@ import { spacing } from "~/theme";
 // Sentence punctuation after a link is not part of it.
 const LINK_PATTERN = /(https:\/\/\S*[^\s.,;:)])/;
 
-/** An answer of the assistant, whose last line names the source and holds the disclaimer. */
+function Paragraph({ text }) {
+  return (
+    <Text>
+      {text.split(LINK_PATTERN).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text
+            key={index}
+            role="link"
+            color="primary"
+            onPress={() => openUrl(part)}
+            style={styles.link}
+          >
+            {part}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+/** An answer of the assistant: a line per topic, then a line with the source and the disclaimer. */
 export default function AssistantText({ text }) {
-  const lines = text.split("\n");
+  const lines = text.split("\n").filter(Boolean);
   const footer = lines.length > 1 ? lines.pop() : null;
-  const parts = lines.join("\n").trim().split(LINK_PATTERN);
 
   return (
-    <>
-      <Text style={styles.answer}>
-        {parts.map((part, index) =>
-          index % 2 === 0 ? (
-            part
-          ) : (
-            <Text
-              key={index}
-              role="link"
-              color="primary"
-              onPress={() => openUrl(part)}
-              style={[styles.answer, styles.link]}
-            >
-              {part}
-            </Text>
-          ),
-        )}
-      </Text>
+    <View style={styles.answer}>
+      {lines.map((line, index) => (
+        <Paragraph key={index} text={line} />
+      ))}
       {footer && (
-        <Text variant="caption" color="secondaryText" style={styles.footer}>
+        <Text variant="caption" color="secondaryText">
           {footer}
         </Text>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  answer: { fontSize: 14, lineHeight: 20 },
+  answer: { gap: spacing.small },
   link: { textDecorationLine: "underline" },
-  footer: { marginTop: spacing.tiny },
 });

@@ -6,8 +6,8 @@ import { useCurrentUser } from "~/stores/session";
 
 import ScrollContent from "./ScrollContent";
 
-/** Renders `children(user)`. A guest, who arrives by link or by an expired session, signs in. */
-export default function MemberContent({ children }) {
+/** Renders `children(user)`, or invites a guest to sign in. `prompt` overrides props of EmptyMessage. */
+export default function MemberContent({ prompt, children }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const user = useCurrentUser();
@@ -28,6 +28,7 @@ export default function MemberContent({ children }) {
           icon: "email-outline",
           onPress: () => navigate("SignIn"),
         }}
+        {...prompt}
       />
     </ScrollContent>
   );

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
 import EmptyMessage from "~/components/EmptyMessage";
 import LoadFailure from "~/components/LoadFailure";
-import LoadMoreButton from "~/components/LoadMoreButton";
+import PagedListFooter from "~/components/PagedListFooter";
+import RecyclingList from "~/components/RecyclingList";
 import Skeleton from "~/components/Skeleton";
 import useBottomInset from "~/hooks/useBottomInset";
 import useRefreshControl from "~/hooks/useRefreshControl";
@@ -15,6 +15,7 @@ import ScrollContent from "./ScrollContent";
 export default function PagedList({
   query,
   empty,
+  endText,
   skeletonRowCounts,
   ...props
 }) {
@@ -43,12 +44,12 @@ export default function PagedList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={(item) => item.id}
       refreshControl={refreshControl}
       onEndReached={query.fetchNextPage}
-      ListFooterComponent={<LoadMoreButton query={query} />}
+      ListFooterComponent={<PagedListFooter query={query} endText={endText} />}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       {...props}
     />

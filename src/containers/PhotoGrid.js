@@ -45,7 +45,8 @@ export default function PhotoGrid({ photos }) {
       {columns.map((indexes) => (
         <View key={indexes[0]} style={styles.column}>
           {indexes.map((index) => (
-            <Touchable accessibilityRole="button"
+            <Touchable
+              role="button"
               key={index}
               testID="post-photo"
               aria-label={t("community.photos.position", {

@@ -1,12 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import LoadFailure from "~/components/LoadFailure";
-import LoadMoreButton from "~/components/LoadMoreButton";
-import Skeleton from "~/components/Skeleton";
-import Text from "~/components/Text";
+import PagedListFooter from "~/components/PagedListFooter";
+import RecyclingList from "~/components/RecyclingList";
+import SkeletonGroup from "~/components/SkeletonGroup";
 import useBottomInset from "~/hooks/useBottomInset";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
@@ -16,6 +15,7 @@ import { spacing } from "~/theme";
 
 import useContentMenu from "./ContentMenu/useContentMenu";
 import PostCard from "./PostCard";
+import PostSkeleton from "./PostCard/PostSkeleton";
 import ScrollContent from "./ScrollContent";
 
 // The server allows 50 subscribed posts. The range follows the scroll position in steps.
@@ -70,13 +70,19 @@ export default function PostList({
         <ScrollContent onRefresh={onRefresh}>
           {header}
           {query.items && empty}
-          {query.isLoading && <Skeleton rowCounts={[2, 3, 2]} />}
+          {query.isLoading && (
+            <SkeletonGroup>
+              <PostSkeleton hasPhoto />
+              <PostSkeleton />
+              <PostSkeleton />
+            </SkeletonGroup>
+          )}
           {!query.items && !query.isLoading && (
             <LoadFailure error={query.error} onRetry={query.refetch} />
           )}
         </ScrollContent>
       ) : (
-        <FlashList
+        <RecyclingList
           ref={ref}
           testID="post-list"
           data={posts}
@@ -87,13 +93,7 @@ export default function PostList({
             header && <View style={styles.header}>{header}</View>
           }
           ListFooterComponent={
-            query.hasNextPage ? (
-              <LoadMoreButton query={query} />
-            ) : (
-              <Text variant="caption" color="secondaryText" style={styles.end}>
-                {t("community.feed.end")}
-              </Text>
-            )
+            <PagedListFooter query={query} endText={t("community.feed.end")} />
           }
           // Further down, a refetch keeps the visible post in place. At the top, it shows the newest.
           maintainVisibleContentPosition={{ disabled: isAtTop }}
@@ -119,5 +119,4 @@ function getPostId(post) {
 const styles = StyleSheet.create({
   header: { gap: spacing.gap, paddingBottom: spacing.gap },
   row: { paddingBottom: spacing.gap },
-  end: { paddingHorizontal: spacing.large, textAlign: "center" },
 });

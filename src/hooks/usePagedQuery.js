@@ -4,11 +4,8 @@ import { useMemo } from "react";
 
 import { getPageResults } from "~/network/community";
 
-/** Reads a `{ results, next }` route. `items` is undefined until a first page is cached. */
-export default function usePagedQuery(options) {
-  const result = useInfiniteQuery({ ...options, subscribed: useIsFocused() });
-  const items = useMemo(() => getPageResults(result.data), [result.data]);
-
+/** Returns what the paged lists read from an infinite query's `result`, whose rows are `items`. */
+export function describePagedResult(result, items) {
   return {
     items,
     updatedAt: result.dataUpdatedAt,
@@ -21,4 +18,12 @@ export default function usePagedQuery(options) {
     fetchNextPage: () =>
       result.hasNextPage && result.fetchNextPage({ cancelRefetch: false }),
   };
+}
+
+/** Reads a `{ results, next }` route. `items` is undefined until a first page is cached. */
+export default function usePagedQuery(options) {
+  const result = useInfiniteQuery({ ...options, subscribed: useIsFocused() });
+  const items = useMemo(() => getPageResults(result.data), [result.data]);
+
+  return describePagedResult(result, items);
 }

@@ -3,8 +3,8 @@ import { getDistanceMeters } from "./geo";
 export const MAX_POST_LENGTH = 500;
 export const MAX_REPLY_LENGTH = 300;
 export const MAX_PHOTO_COUNT = 4;
-export const ASSISTANT_HANDLE = "@altiro";
 
+const ASSISTANT_HANDLE = "@altiro";
 const NEARBY_RADIUS_METERS = 25_000;
 const MAX_DISPLAYED_COUNT = 999;
 const EXCERPT_LENGTH = 280;

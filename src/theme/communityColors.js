@@ -2,7 +2,7 @@
 export const photoColors = {
   background: "#000000",
   scrim: "rgba(0, 0, 0, 0.6)",
-  shutter: "#ffffff",
+  foreground: "#ffffff",
 };
 
 export const FLOATING_SHADOW = "0 4px 12px rgba(13, 20, 29, 0.3)";

@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 
 import BottomSheet from "~/components/BottomSheet";
 import Button from "~/components/Button";
-import Icon from "~/components/Icon";
+import RadioRow from "~/components/RadioRow";
 import Text from "~/components/Text";
-import Touchable from "~/components/Touchable";
+import useAnnouncement from "~/hooks/useAnnouncement";
 import { requestApi } from "~/network/client";
 import { describeError } from "~/network/errorMessages";
 import { showToast } from "~/stores/toast";
-import { MIN_TOUCH_SIZE, spacing } from "~/theme";
+import { spacing } from "~/theme";
 
 const REASONS = [
   "false_information",
@@ -34,6 +34,8 @@ export default function ReportSheet({ post, reply, onClose }) {
       showToast(t("community.report.sent"));
     },
   });
+  const errorText = report.error && describeError(report.error);
+  useAnnouncement(errorText);
 
   return (
     <BottomSheet
@@ -45,29 +47,20 @@ export default function ReportSheet({ post, reply, onClose }) {
         {t("community.report.text")}
       </Text>
       <View role="radiogroup" style={styles.reasons}>
-        {REASONS.map((option) => (
-          <Touchable
+        {REASONS.map((option, index) => (
+          <RadioRow
             key={option}
             testID={`report-reason-${option}`}
-            role="radio"
-            aria-checked={option === reason}
+            title={t(`community.report.reasons.${option}`)}
+            isSelected={option === reason}
+            hasDivider={index > 0}
             onPress={() => setReason(option)}
-            style={styles.reason}
-          >
-            <Icon
-              name={option === reason ? "radiobox-marked" : "radiobox-blank"}
-              size={24}
-              color={option === reason ? "primary" : "control"}
-            />
-            <Text style={styles.label}>
-              {t(`community.report.reasons.${option}`)}
-            </Text>
-          </Touchable>
+          />
         ))}
       </View>
-      {report.error && (
+      {errorText && (
         <Text role="alert" variant="caption" color="error" style={styles.error}>
-          {describeError(report.error)}
+          {errorText}
         </Text>
       )}
       <Button
@@ -83,13 +76,6 @@ export default function ReportSheet({ post, reply, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  reasons: { marginVertical: spacing.gap },
-  reason: {
-    minHeight: MIN_TOUCH_SIZE + spacing.tiny,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.gap,
-  },
-  label: { flex: 1 },
+  reasons: { marginVertical: spacing.small },
   error: { marginBottom: spacing.gap },
 });

@@ -56,7 +56,7 @@ export default function CameraModal({ onCapture, onClose }) {
             onPress={onClose}
           />
           <Touchable
-            accessibilityRole="button"
+            role="button"
             testID="camera-shutter"
             aria-label={t("community.photos.shutter")}
             disabled={!isReady || isCapturing}
@@ -91,12 +91,12 @@ const styles = StyleSheet.create({
     padding: spacing.tiny,
     borderRadius: radii.pill,
     borderWidth: 3,
-    borderColor: photoColors.shutter,
+    borderColor: photoColors.foreground,
   },
   shutter: {
     width: 60,
     height: 60,
     borderRadius: radii.pill,
-    backgroundColor: photoColors.shutter,
+    backgroundColor: photoColors.foreground,
   },
 });

@@ -41,10 +41,13 @@ function buildStyles({ colors }) {
   return StyleSheet.create({
     target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
     pill: {
+      // Four counts of "999+" fit on one line at 320 points.
+      minWidth: 56,
       flexDirection: "row",
       alignItems: "center",
+      justifyContent: "center",
       gap: spacing.tiny,
-      paddingHorizontal: 10,
+      paddingHorizontal: 5,
       paddingVertical: 6,
       overflow: "hidden",
       borderRadius: radii.pill,

@@ -8,6 +8,7 @@ import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import useDateFormat from "~/hooks/useDateFormat";
+import useHasLargeText from "~/hooks/useHasLargeText";
 import useNow from "~/hooks/useNow";
 import usePosition from "~/hooks/usePosition";
 import { getDistanceMeters } from "~/lib/geo";
@@ -39,6 +40,7 @@ export default function PostHeader({ post, onOpenMenu }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const position = usePosition();
+  const hasLargeText = useHasLargeText();
   const { formatAge } = useDateFormat();
   const timeLeftMs = Date.parse(post.expiresAt) - useNow();
   const timeLeft = formatTimeLeft(t, timeLeftMs);
@@ -51,32 +53,42 @@ export default function PostHeader({ post, onOpenMenu }) {
     .filter(Boolean)
     // The line breaks between details, not inside one.
     .map((detail) => detail.replaceAll(" ", "\u00a0"))
-    .join(" · ");
+    .join("\u00a0· ");
+  const countdown = (
+    <View style={styles.countdown}>
+      <Icon name="timer-sand" size={14} color={timeLeftColor} />
+      <Text variant="caption" color={timeLeftColor}>
+        {timeLeft}
+      </Text>
+    </View>
+  );
 
   return (
-    <View style={styles.header}>
+    <View>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         testID="post-author"
         aria-label={`${post.author.displayName}. ${details}. ${t("community.post.expiresIn", { timeLeft })}`}
         accessibilityHint={t("community.post.profileHint")}
         onPress={() => navigation.navigate("Profile", { id: post.author.id })}
         style={styles.author}
       >
-        <Avatar user={post.author} />
+        {!hasLargeText && <Avatar user={post.author} />}
         <View style={styles.lines}>
           <View style={styles.nameLine}>
-            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="rowTitle"
+              numberOfLines={hasLargeText ? undefined : 1}
+              style={styles.name}
+            >
               {post.author.displayName}
             </Text>
-            <Icon name="timer-sand" size={14} color={timeLeftColor} />
-            <Text variant="caption" color={timeLeftColor}>
-              {timeLeft}
-            </Text>
+            {!hasLargeText && countdown}
           </View>
           <Text variant="caption" color="secondaryText">
             {details}
           </Text>
+          {hasLargeText && countdown}
         </View>
       </Touchable>
       <IconButton
@@ -93,16 +105,21 @@ export default function PostHeader({ post, onOpenMenu }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row" },
   author: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.gap,
   },
   lines: { flex: 1 },
-  nameLine: { flexDirection: "row", alignItems: "center", gap: 2 },
-  name: { flex: 1, marginRight: spacing.tiny },
-  menu: { marginTop: -9, marginRight: -spacing.gap },
+  // Only this line makes room for the menu button: the details run below it.
+  nameLine: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.tiny,
+    marginRight: spacing.huge - spacing.tiny,
+  },
+  name: { flex: 1 },
+  countdown: { flexDirection: "row", alignItems: "center", gap: 2 },
+  menu: { position: "absolute", top: -9, right: -spacing.gap },
 });

@@ -37,11 +37,12 @@ export default memo(function PostCard({ post, isDetail = false, onOpenMenu }) {
       {isDetail ? (
         <PostText selectable text={post.text} style={styles.detailText} />
       ) : (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          role="button"
           testID="post-open"
           accessibilityHint={t("community.post.openHint")}
-          hitSlop={spacing.gap}
           onPress={openDetail}
+          style={styles.excerpt}
         >
           <PostText text={excerpt}>
             {excerpt !== post.text && (
@@ -64,5 +65,7 @@ export default memo(function PostCard({ post, isDetail = false, onOpenMenu }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: spacing.gap, paddingBottom: spacing.tiny },
+  // One line of text makes a full touch target, without adding to the gaps.
+  excerpt: { marginVertical: -11, paddingVertical: 11 },
   detailText: { fontSize: 17, lineHeight: 25 },
 });

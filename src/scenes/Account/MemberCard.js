@@ -8,13 +8,13 @@ import Card from "~/components/Card";
 import ListRow from "~/components/ListRow";
 import Pill from "~/components/Pill";
 import Text from "~/components/Text";
-import { useCurrentUser } from "~/stores/session";
+import useHasLargeText from "~/hooks/useHasLargeText";
 import { spacing } from "~/theme";
 
-export default function MemberCard() {
+export default function MemberCard({ user }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const user = useCurrentUser();
+  const hasLargeText = useHasLargeText();
 
   if (!user) {
     return (
@@ -37,11 +37,15 @@ export default function MemberCard() {
 
   return (
     <Card testID="account-member">
-      <View style={styles.member}>
+      <View style={hasLargeText ? styles.stackedMember : styles.member}>
         <Avatar user={user} size={64} />
         <View style={styles.details}>
           <Text variant="figure">{user.displayName}</Text>
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.5}
+          >
             {user.email}
           </Text>
           {user.role === "moderator" && (
@@ -68,6 +72,7 @@ export default function MemberCard() {
 const styles = StyleSheet.create({
   guestRow: { paddingVertical: 0 },
   member: { flexDirection: "row", alignItems: "center", gap: spacing.medium },
-  details: { flex: 1 },
+  stackedMember: { gap: spacing.small },
+  details: { flexShrink: 1 },
   role: { alignSelf: "flex-start", marginTop: spacing.tiny },
 });

@@ -8,20 +8,24 @@ import LanguageSelector from "~/containers/LanguageSelector";
 import Screen from "~/containers/Screen";
 import ScrollContent from "~/containers/ScrollContent";
 import { usePreferencesStore } from "~/stores/preferences";
+import { useCurrentUser } from "~/stores/session";
 
+import CommunitySection from "./CommunitySection";
 import DeviceDataRow from "./DeviceDataRow";
-import MemberActions from "./MemberActions";
 import MemberCard from "./MemberCard";
+import SessionSection from "./SessionSection";
 
 export default function Account() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const user = useCurrentUser();
   const { commune, isCommunePicked } = usePreferencesStore();
 
   return (
     <Screen testID="account-screen" title={t("account.title")}>
       <ScrollContent>
-        <MemberCard />
+        <MemberCard user={user} />
+        {user && <CommunitySection user={user} />}
 
         <SectionTitle title={t("account.language")} />
         <LanguageSelector />
@@ -52,7 +56,7 @@ export default function Account() {
           <ListRow
             testID="account-safety"
             icon="shield-alert-outline"
-            title={t("home.safety")}
+            title={t("safety.title")}
             onPress={() => navigate("Safety")}
           />
           <ListRow
@@ -62,10 +66,10 @@ export default function Account() {
             title={t("home.sources")}
             onPress={() => navigate("Sources")}
           />
-          <DeviceDataRow />
+          {!user && <DeviceDataRow />}
         </Card>
 
-        <MemberActions />
+        {user && <SessionSection />}
       </ScrollContent>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,43 +8,33 @@ import Card from "~/components/Card";
 import Text from "~/components/Text";
 import PagedList from "~/containers/PagedList";
 import usePagedQuery from "~/hooks/usePagedQuery";
-import {
-  buildPagedOptions,
-  refreshCommunity,
-  requestById,
-} from "~/network/community";
-import { showErrorToast } from "~/network/errorMessages";
-import { showToast } from "~/stores/toast";
+import useUnblock from "~/hooks/useUnblock";
+import { buildPagedOptions } from "~/network/community";
 import { spacing } from "~/theme";
 
 function BlockedRow({ user }) {
   const { t } = useTranslation();
-  const name = user.displayName;
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => requestById("DELETE", "/blocks/{id}", user.id),
-    onSuccess() {
-      showToast(t("auth.blocked.unblocked", { name }));
-      return refreshCommunity();
-    },
-    onError: showErrorToast,
-  });
+  const { mutate, isPending } = useUnblock(user);
 
   return (
     <Card testID="blocked-row" style={styles.row}>
       <View style={styles.person}>
         <Avatar user={user} />
         <Text variant="rowTitle" style={styles.name}>
-          {name}
+          {user.displayName}
         </Text>
       </View>
       <Button
         testID="blocked-unblock"
         mode="tonal"
         isCompact
-        label={t("auth.blocked.unblock")}
-        aria-label={t("auth.blocked.unblockName", { name })}
+        label={t("community.block.undo")}
+        aria-label={t("community.block.undoWithName", {
+          name: user.displayName,
+        })}
         isLoading={isPending}
         onPress={() => mutate()}
+        style={styles.unblock}
       />
     </Card>
   );
@@ -52,6 +42,7 @@ function BlockedRow({ user }) {
 
 export default function BlockedList() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = usePagedQuery({
     ...buildPagedOptions("/blocks", {}, {}),
     staleTime: 0,
@@ -73,6 +64,7 @@ export default function BlockedList() {
         icon: "account-heart-outline",
         title: t("auth.blocked.empty.title"),
         text: t("auth.blocked.empty.text"),
+        action: { label: t("common.back"), onPress: () => navigation.goBack() },
       }}
     />
   );
@@ -84,12 +76,13 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "flex-end",
-    marginBottom: spacing.small,
+    marginBottom: spacing.gap,
     paddingVertical: spacing.gap,
   },
+  // The button fills a line of its own when it wraps, and otherwise barely grows.
+  unblock: { flexGrow: 1 },
   person: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexBasis: 150,
     flexDirection: "row",
     alignItems: "center",

@@ -29,6 +29,7 @@ export default function ComposeButton({ onPress }) {
         testID="compose-fab"
         icon="pencil"
         label={t("community.feed.compose")}
+        maxFontSizeMultiplier={1.3}
         onPress={onPress}
         style={styles.button}
       />

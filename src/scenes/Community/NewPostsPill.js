@@ -34,6 +34,7 @@ export default function NewPostsPill({ count, onShow }) {
         icon="arrow-up"
         label={t("community.feed.newPosts", { count })}
         isLoading={isLoading}
+        maxFontSizeMultiplier={1.3}
         onPress={handlePress}
         style={styles.pill}
       />

@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import EmptyMessage from "~/components/EmptyMessage";
 import TopTabs from "~/components/TopTabs";
-import ScrollContent from "~/containers/ScrollContent";
+import MemberContent from "~/containers/MemberContent";
 import TabScreen from "~/containers/TabScreen";
 import { selectFeed, useFeedStore } from "~/stores/feed";
 
@@ -14,9 +12,16 @@ const FEEDS = ["nearby", "following"];
 
 export default function Community() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { feed, lastPublishedId } = useFeedStore();
-  const { query, listKey, needsSignIn, newPostCount } = useFeed(feed);
+  const { query, listKey, newPostCount } = useFeed(feed);
+  const feedList = (
+    <Feed
+      key={`${listKey}:${lastPublishedId}`}
+      feed={feed}
+      query={query}
+      newPostCount={newPostCount}
+    />
+  );
 
   return (
     <TabScreen
@@ -33,26 +38,19 @@ export default function Community() {
         value={feed}
         onChange={selectFeed}
       />
-      {needsSignIn ? (
-        <ScrollContent>
-          <EmptyMessage
-            testID="feed-guest"
-            icon="account-heart-outline"
-            title={t("community.feed.guestFollowing.title")}
-            text={t("community.feed.guestFollowing.text")}
-            action={{
-              label: t("community.signIn"),
-              onPress: () => navigation.navigate("SignIn"),
-            }}
-          />
-        </ScrollContent>
+      {feed === "nearby" ? (
+        feedList
       ) : (
-        <Feed
-          key={`${listKey}:${lastPublishedId}`}
-          feed={feed}
-          query={query}
-          newPostCount={newPostCount}
-        />
+        <MemberContent
+          prompt={{
+            testID: "feed-guest",
+            icon: "account-heart-outline",
+            title: t("community.feed.guestFollowing.title"),
+            text: t("community.feed.guestFollowing.text"),
+          }}
+        >
+          {() => feedList}
+        </MemberContent>
       )}
     </TabScreen>
   );

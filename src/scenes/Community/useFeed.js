@@ -16,14 +16,13 @@ export default function useFeed(feed) {
   const commune = useCommune();
   const devicePosition = usePosition();
   const position = devicePosition && roundPosition(devicePosition);
-  const needsSignIn = feed === "following" && !user;
   const [announcements, setAnnouncements] = useState([]);
 
   const query = usePagedQuery({
     ...(feed === "nearby"
       ? buildFeedOptions({ commune: commune.code }, position)
       : buildFeedOptions({ feed })),
-    enabled: !needsSignIn,
+    enabled: feed === "nearby" || Boolean(user),
   });
 
   const positionKey = JSON.stringify(position);
@@ -80,7 +79,6 @@ export default function useFeed(feed) {
   return {
     query: { ...query, refetch },
     listKey: `${feed}:${commune.code}`,
-    needsSignIn,
     newPostCount: feedAnnouncements.filter(
       ({ postId }) => !query.items?.some((post) => post.id === postId),
     ).length,

@@ -8,6 +8,8 @@ import Card from "~/components/Card";
 import CharacterCounter from "~/components/CharacterCounter";
 import MessageInput from "~/components/MessageInput";
 import Text from "~/components/Text";
+import useAnnouncement from "~/hooks/useAnnouncement";
+import useHasLargeText from "~/hooks/useHasLargeText";
 import {
   countCharacters,
   hasMention,
@@ -38,9 +40,11 @@ export default function DraftEditor({
 }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef(null);
   const characterCount = countCharacters(text);
   const errorText = describeTextError(t, characterCount, isRequired);
+  useAnnouncement(errorText);
 
   function handleMention() {
     updatePostDraft({ text: insertMention(text) });
@@ -51,11 +55,9 @@ export default function DraftEditor({
     <Card>
       {user && (
         <View style={styles.row}>
-          <Avatar user={user} />
+          {!hasLargeText && <Avatar user={user} />}
           <View style={styles.grow}>
-            <Text variant="rowTitle" numberOfLines={1}>
-              {user.displayName}
-            </Text>
+            <Text variant="rowTitle">{user.displayName}</Text>
             <Text variant="caption" color="secondaryText">
               {t("community.compose.audience")}
             </Text>
@@ -83,9 +85,13 @@ export default function DraftEditor({
           {errorText}
         </Text>
       )}
-      <View style={[styles.row, styles.footer]}>
+      <View
+        style={
+          hasLargeText ? styles.stackedFooter : [styles.row, styles.footer]
+        }
+      >
         {hasMention(text) ? (
-          <Text variant="caption" color="primary" style={styles.grow}>
+          <Text variant="caption" color="primary" style={styles.mention}>
             {t("community.compose.mentionHint")}
           </Text>
         ) : (
@@ -116,5 +122,6 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   input: { minHeight: 125, fontSize: 17, lineHeight: 25 },
   footer: { minHeight: MIN_TOUCH_SIZE, justifyContent: "space-between" },
+  stackedFooter: { gap: spacing.small },
   mention: { flexShrink: 1 },
 });

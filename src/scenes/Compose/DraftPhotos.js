@@ -29,20 +29,26 @@ function Thumbnail({ photo, number, isEditable }) {
       {isUploading && (
         <ActivityIndicator
           testID="compose-photo-uploading"
-          aria-label={t("community.photos.uploading", { number })}
+          accessible
+          accessibilityLabel={t("community.photos.uploading", { number })}
           color={colors.onHeader}
           style={styles.overlay}
         />
       )}
       {!isUploading && !photo.mediaId && (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          role="button"
           testID="compose-photo-retry"
           aria-label={t("community.photos.retry", { number })}
           onPress={() => startUpload(photo)}
           style={[styles.overlay, styles.retry]}
         >
           <Icon name="cloud-refresh-outline" size={24} color="onHeader" />
-          <Text variant="captionStrong" color="onHeader" numberOfLines={1}>
+          <Text
+            variant="captionStrong"
+            color="onHeader"
+            maxFontSizeMultiplier={1.3}
+          >
             {t("common.retry")}
           </Text>
         </Touchable>

@@ -60,6 +60,7 @@ export default function Compose() {
           label={t("community.compose.submit")}
           disabled={!isOnline || isLocating}
           isLoading={publishing.isPending}
+          maxFontSizeMultiplier={1.2}
           onPress={handleSubmit}
           style={styles.submit}
         />

@@ -30,12 +30,16 @@ const SCREENS = {
   emergency: { icon: "lifebuoy", route: ["Safety"] },
 };
 
-/** The phone numbers and sites of an answer, then the screen of each of its topics. */
-export default function AnswerActions({ response }) {
+export function isPhoneLink({ url }) {
+  return url.startsWith("tel:");
+}
+
+/** A button for each of `links`, then for the screen of each of `topics`, about `communeCode`. */
+export default function AnswerActions({ links, topics = [], communeCode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commune = useCommune();
-  const topics = response.topics.filter(
+  const screenTopics = topics.filter(
     (topic) =>
       SCREENS[topic] &&
       (commune.isGreaterSantiago || !SCREENS[topic].isSantiagoOnly),
@@ -43,19 +47,19 @@ export default function AnswerActions({ response }) {
 
   function getLabel(topic) {
     const label = t(`assistant.screens.${topic}`);
-    return SCREENS[topic].isLocal && response.commune !== commune.code
+    return SCREENS[topic].isLocal && communeCode !== commune.code
       ? t("assistant.screenInCity", { label, city: commune.name })
       : label;
   }
 
-  if (topics.length + response.links.length === 0) {
+  if (screenTopics.length + links.length === 0) {
     return null;
   }
 
   return (
     <View style={styles.actions}>
-      {response.links.map(({ title, url }) => {
-        const isPhone = url.startsWith("tel:");
+      {links.map(({ title, url }) => {
+        const isPhone = isPhoneLink({ url });
         return (
           <Button
             key={url}
@@ -69,7 +73,7 @@ export default function AnswerActions({ response }) {
           />
         );
       })}
-      {topics.map((topic) => (
+      {screenTopics.map((topic) => (
         <Button
           key={topic}
           testID={`ask-screen-${topic}`}
@@ -90,7 +94,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     gap: spacing.small,
-    marginTop: spacing.gap,
   },
   button: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -9,9 +9,9 @@ import AssistantText from "~/containers/AssistantText";
 import { setExchange } from "~/stores/assistant";
 import { MIN_TOUCH_SIZE, spacing, useTheme } from "~/theme";
 
-import AnswerActions from "./AnswerActions";
+import AnswerActions, { isPhoneLink } from "./AnswerActions";
 
-/** `response` is null while the answer is pending. */
+/** `response` is null while the answer is pending. Emergency numbers come before the text. */
 export default function AnswerCard({ question, response }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -32,7 +32,7 @@ export default function AnswerCard({ question, response }) {
         <Text
           variant="label"
           color={tone}
-          numberOfLines={2}
+          numberOfLines={4}
           style={styles.question}
         >
           {question}
@@ -50,10 +50,15 @@ export default function AnswerCard({ question, response }) {
         )}
       </View>
       {response ? (
-        <>
+        <View style={styles.answer}>
+          <AnswerActions links={response.links.filter(isPhoneLink)} />
           <AssistantText text={response.answer} />
-          <AnswerActions response={response} />
-        </>
+          <AnswerActions
+            links={response.links.filter((link) => !isPhoneLink(link))}
+            topics={response.topics}
+            communeCode={response.commune}
+          />
+        </View>
       ) : (
         <View accessible role="progressbar" style={styles.pending}>
           <ActivityIndicator size="small" color={colors.primary} />
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
   },
   question: { flex: 1, paddingVertical: spacing.small },
+  answer: { gap: spacing.gap },
   status: { flex: 1 },
   close: { marginRight: -spacing.gap },
   pending: { flexDirection: "row", alignItems: "center", gap: spacing.small },

@@ -33,7 +33,6 @@ export default function DailySummaryTile({ response: { data, source } }) {
           <Text
             variant={index === 0 ? "rowTitle" : "body"}
             accessibilityLanguage="es"
-            numberOfLines={3}
             style={styles.text}
           >
             {story.title}

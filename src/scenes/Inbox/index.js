@@ -1,28 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import EmptyMessage from "~/components/EmptyMessage";
 import IconButton from "~/components/IconButton";
-import LoadFailure from "~/components/LoadFailure";
-import Skeleton from "~/components/Skeleton";
+import SectionTitle from "~/components/SectionTitle";
+import PagedList from "~/containers/PagedList";
 import Screen from "~/containers/Screen";
-import ScrollContent from "~/containers/ScrollContent";
-import { useInbox } from "~/notifications/inbox";
+import useDateFormat from "~/hooks/useDateFormat";
+import { spacing } from "~/theme";
 
-import EntryList from "./EntryList";
+import EntryRow from "./EntryRow";
+import useInboxRows from "./useInboxRows";
 
 export default function Inbox() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const inbox = useInbox();
-  const { data: entries, dataUpdatedAt, isPending, error, refetch } = inbox;
+  const { formatDay } = useDateFormat();
+  const query = useInboxRows();
   const openSettings = () => navigation.navigate("NotificationSettings");
 
   return (
     <Screen
       testID="inbox-screen"
       title={t("notifications.inbox.title")}
-      updatedAt={dataUpdatedAt}
+      updatedAt={query.updatedAt}
       actions={
         <IconButton
           testID="inbox-settings"
@@ -33,28 +34,36 @@ export default function Inbox() {
         />
       }
     >
-      {entries?.length > 0 ? (
-        <EntryList inbox={inbox} />
-      ) : (
-        <ScrollContent onRefresh={refetch}>
-          {isPending && <Skeleton rowCounts={[2, 3]} />}
-          {!isPending && !entries && (
-            <LoadFailure error={error} onRetry={refetch} />
-          )}
-          {entries && (
-            <EmptyMessage
-              testID="inbox-empty"
-              icon="bell-check-outline"
-              title={t("notifications.inbox.emptyTitle")}
-              text={t("notifications.inbox.emptyText")}
-              action={{
-                label: t("notifications.inbox.settings"),
-                onPress: openSettings,
-              }}
-            />
-          )}
-        </ScrollContent>
-      )}
+      <PagedList
+        testID="inbox-list"
+        query={query}
+        keyExtractor={(row) => row.entry.id}
+        renderItem={({ item: { date, ...row } }) => (
+          <>
+            {row.isFirst && (
+              <SectionTitle title={formatDay(date)} style={styles.day} />
+            )}
+            <EntryRow {...row} />
+          </>
+        )}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+        skeletonRowCounts={[2, 3]}
+        endText={t("notifications.inbox.retention")}
+        empty={{
+          testID: "inbox-empty",
+          icon: "bell-check-outline",
+          title: t("notifications.inbox.emptyTitle"),
+          text: t("notifications.inbox.emptyText"),
+          action: {
+            label: t("notifications.inbox.settings"),
+            onPress: openSettings,
+          },
+        }}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { marginTop: 0, marginBottom: spacing.small },
+});

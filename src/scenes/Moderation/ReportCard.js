@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AssistantAvatar from "~/components/AssistantAvatar";
 import Avatar from "~/components/Avatar";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import CardHeader from "~/components/CardHeader";
 import ListRow from "~/components/ListRow";
-import Logo from "~/components/Logo";
 import Pill from "~/components/Pill";
 import Text from "~/components/Text";
 import PhotoGrid from "~/containers/PhotoGrid";
@@ -45,7 +45,7 @@ export default function ReportCard({ report, pendingAction, onAction }) {
           <Pill
             key={reason}
             tone="critical"
-            label={`${t(`community.report.reasons.${reason}`)} · ${count}`}
+            label={`${t(`community.report.reasons.${reason}`)}\u00a0·\u00a0${count}`}
           />
         ))}
         {report.isHidden && (
@@ -59,8 +59,8 @@ export default function ReportCard({ report, pendingAction, onAction }) {
 
       <ListRow
         hasDivider
-        leading={author ? <Avatar user={author} /> : <Logo size={40} />}
-        title={author?.displayName ?? "Altiro"}
+        leading={author ? <Avatar user={author} /> : <AssistantAvatar />}
+        title={author?.displayName ?? t("community.assistant.name")}
         subtitle={`${contentType} · ${formatAge(report.createdAt)}`}
         style={styles.author}
       />

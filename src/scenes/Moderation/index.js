@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import EmptyMessage from "~/components/EmptyMessage";
@@ -9,6 +10,7 @@ import ReportQueue from "./ReportQueue";
 
 export default function Moderation() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <Screen testID="moderation-screen" title={t("moderation.title")}>
@@ -23,6 +25,10 @@ export default function Moderation() {
                 icon="shield-lock-outline"
                 title={t("moderation.forbidden.title")}
                 text={t("moderation.forbidden.text")}
+                action={{
+                  label: t("common.back"),
+                  onPress: () => navigation.goBack(),
+                }}
               />
             </ScrollContent>
           )

@@ -43,8 +43,8 @@ export default function MagnitudeSlider({ disabled }) {
       </View>
       <Slider
         testID="notification-magnitude"
-        aria-label={label}
-        aria-valuetext={formatNumber(magnitude, 1)}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: formatNumber(magnitude, 1) }}
         disabled={disabled}
         minimumValue={MIN_MAGNITUDE}
         maximumValue={MAX_MAGNITUDE}

@@ -31,7 +31,7 @@ export default function RadiusPicker({ disabled }) {
             label={
               radiusKm
                 ? t("notifications.settings.radiusKm", { radiusKm })
-                : t("notifications.settings.allOfChile")
+                : t("notifications.settings.anyDistance")
             }
             isSelected={!disabled && radiusKm === selectedRadiusKm}
             disabled={disabled}
@@ -45,5 +45,10 @@ export default function RadiusPicker({ disabled }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.tiny, paddingBottom: spacing.small },
-  options: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.small },
+  options: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.small,
+    rowGap: spacing.tiny,
+  },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Header from "~/components/Header";
 import IconButton from "~/components/IconButton";
-import { spacing } from "~/theme";
+import { radii, spacing } from "~/theme";
 import { photoColors } from "~/theme/communityColors";
 
 import Gallery from "./Gallery";
@@ -66,6 +66,12 @@ export default function PhotoViewer() {
         {photos.length > 1 && (
           <>
             {renderStepButton("previous", "chevron-left", index - 1)}
+            {photos.map((photo, photoIndex) => (
+              <View
+                key={photo.id}
+                style={[styles.dot, photoIndex !== index && styles.inactiveDot]}
+              />
+            ))}
             {renderStepButton("next", "chevron-right", index + 1)}
           </>
         )}
@@ -82,6 +88,13 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.huge,
+    gap: spacing.small,
   },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: photoColors.foreground,
+  },
+  inactiveDot: { opacity: 0.35 },
 });

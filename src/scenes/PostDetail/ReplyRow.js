@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AssistantAvatar from "~/components/AssistantAvatar";
 import Avatar from "~/components/Avatar";
 import IconButton from "~/components/IconButton";
-import Logo from "~/components/Logo";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import AssistantText from "~/containers/AssistantText";
@@ -28,10 +28,11 @@ export default function ReplyRow({ reply, onOpenMenu }) {
     >
       {isAssistant ? (
         <View style={styles.avatar}>
-          <Logo size={AVATAR_SIZE} />
+          <AssistantAvatar size={AVATAR_SIZE} />
         </View>
       ) : (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          role="button"
           testID="reply-author"
           aria-label={author.displayName}
           accessibilityHint={t("community.post.profileHint")}
@@ -43,7 +44,7 @@ export default function ReplyRow({ reply, onOpenMenu }) {
       )}
       <View style={[styles.bubble, isAssistant && styles.assistantBubble]}>
         <View style={styles.heading}>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
+          <Text variant="label" style={styles.name}>
             {isAssistant ? t("community.assistant.name") : author.displayName}
           </Text>
           <Text variant="caption" color="secondaryText">

@@ -1,13 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import LoadFailure from "~/components/LoadFailure";
-import LoadMoreButton from "~/components/LoadMoreButton";
+import PagedListFooter from "~/components/PagedListFooter";
+import RecyclingList from "~/components/RecyclingList";
 import SectionTitle from "~/components/SectionTitle";
-import Skeleton from "~/components/Skeleton";
+import SkeletonGroup from "~/components/SkeletonGroup";
 import Text from "~/components/Text";
 import PostCard from "~/containers/PostCard";
 import useBottomInset from "~/hooks/useBottomInset";
@@ -18,12 +18,17 @@ import { spacing } from "~/theme";
 
 import ReplyBox from "./ReplyBox";
 import ReplyRow from "./ReplyRow";
+import ReplySkeleton from "./ReplySkeleton";
 
 function NoReplies({ query, replyCount }) {
   const { t } = useTranslation();
 
   if (replyCount > 0 && query.isLoading) {
-    return <Skeleton rowCounts={[1]} />;
+    return (
+      <SkeletonGroup>
+        <ReplySkeleton />
+      </SkeletonGroup>
+    );
   }
   if (replyCount > 0 && !query.items) {
     return <LoadFailure error={query.error} onRetry={query.refetch} />;
@@ -53,7 +58,7 @@ export default function Thread({ post, onRefresh, onOpenMenu }) {
       keyboardVerticalOffset={-bottomInset}
       style={styles.thread}
     >
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={replies.items}
         keyExtractor={(reply) => reply.id}
@@ -70,7 +75,7 @@ export default function Thread({ post, onRefresh, onOpenMenu }) {
               title={
                 post.replyCount > 0
                   ? t("community.replies.count", { count: post.replyCount })
-                  : t("community.replies.none")
+                  : t("community.replies.title")
               }
             />
           </View>
@@ -78,7 +83,7 @@ export default function Thread({ post, onRefresh, onOpenMenu }) {
         ListEmptyComponent={
           <NoReplies query={replies} replyCount={post.replyCount} />
         }
-        ListFooterComponent={<LoadMoreButton query={replies} />}
+        ListFooterComponent={<PagedListFooter query={replies} />}
         onEndReached={replies.fetchNextPage}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -10,10 +10,11 @@ import { StyleSheet } from "react-native";
 import EmptyMessage from "~/components/EmptyMessage";
 import Icon from "~/components/Icon";
 import LoadFailure from "~/components/LoadFailure";
-import Skeleton from "~/components/Skeleton";
+import SkeletonGroup from "~/components/SkeletonGroup";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import useContentMenu from "~/containers/ContentMenu/useContentMenu";
+import PostSkeleton from "~/containers/PostCard/PostSkeleton";
 import Screen from "~/containers/Screen";
 import ScrollContent from "~/containers/ScrollContent";
 import useNow from "~/hooks/useNow";
@@ -23,6 +24,7 @@ import { buildPostOptions } from "~/network/community";
 import { useCurrentUser } from "~/stores/session";
 import { MIN_TOUCH_SIZE, spacing } from "~/theme";
 
+import ReplySkeleton from "./ReplySkeleton";
 import Thread from "./Thread";
 
 function HeaderAction({ post, onOpenMenu }) {
@@ -31,7 +33,8 @@ function HeaderAction({ post, onOpenMenu }) {
   const step = isAuthor ? "delete" : "report";
 
   return (
-    <Touchable accessibilityRole="button"
+    <Touchable
+      role="button"
       testID={`post-${step}`}
       onPress={() => onOpenMenu({ post, initialStep: step })}
       style={styles.action}
@@ -78,7 +81,13 @@ export default function PostDetail() {
         />
       ) : (
         <ScrollContent>
-          {isPending && <Skeleton rowCounts={[3, 1, 1]} />}
+          {isPending && (
+            <SkeletonGroup>
+              <PostSkeleton />
+              <ReplySkeleton />
+              <ReplySkeleton />
+            </SkeletonGroup>
+          )}
           {post === undefined && !isPending && (
             <LoadFailure error={error} onRetry={refetch} />
           )}

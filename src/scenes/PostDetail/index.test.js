@@ -38,8 +38,8 @@ function typeReply(text) {
 }
 
 test.each([
-  ["the author", "author-tomas", "Eliminar", "Denunciar"],
-  ["another member", "someone-else", "Denunciar", "Eliminar"],
+  ["the author", "author-tomas", "Eliminar", "Reportar"],
+  ["another member", "someone-else", "Reportar", "Eliminar"],
 ])("offers %s the matching action", async (_, id, expected, absent) => {
   await renderDetail({ user: buildUser({ id }) });
 

@@ -5,11 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import useRequireMember from "~/hooks/useRequireMember";
-import {
-  refreshCommunity,
-  requestById,
-  setFollowing,
-} from "~/network/community";
+import useUnblock from "~/hooks/useUnblock";
+import { setFollowing } from "~/network/community";
 import { showErrorToast } from "~/network/errorMessages";
 
 /** Edit on the member's own profile, Unblock on a blocked one, and otherwise Follow. */
@@ -23,11 +20,7 @@ export default function ProfileAction({ profile, isOwn }) {
     onSuccess: () => selectionAsync(),
     onError: showErrorToast,
   });
-  const unblock = useMutation({
-    mutationFn: () => requestById("DELETE", "/blocks/{id}", id),
-    onSuccess: refreshCommunity,
-    onError: showErrorToast,
-  });
+  const unblock = useUnblock(profile);
 
   if (isOwn) {
     return (
@@ -35,7 +28,7 @@ export default function ProfileAction({ profile, isOwn }) {
         testID="profile-edit"
         mode="outlined"
         icon="pencil-outline"
-        label={t("community.profile.edit")}
+        label={t("auth.editProfile.title")}
         onPress={() => navigation.navigate("EditProfile")}
       />
     );

@@ -14,8 +14,10 @@ function Count({ value, label, testID, style }) {
 
   return (
     <View testID={testID} accessible style={style}>
-      <Text variant="title">{formatNumber(value)}</Text>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
+        {formatNumber(value)}
+      </Text>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.7}>
         {label}
       </Text>
     </View>

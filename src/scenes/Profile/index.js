@@ -1,4 +1,8 @@
-import { useIsFocused, useRoute } from "@react-navigation/native";
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +11,6 @@ import EmptyMessage from "~/components/EmptyMessage";
 import IconButton from "~/components/IconButton";
 import LoadFailure from "~/components/LoadFailure";
 import SectionTitle from "~/components/SectionTitle";
-import Skeleton from "~/components/Skeleton";
 import BlockDialog from "~/containers/ContentMenu/BlockDialog";
 import PostList from "~/containers/PostList";
 import Screen from "~/containers/Screen";
@@ -18,9 +21,11 @@ import { buildFeedOptions, buildProfileOptions } from "~/network/community";
 import { useCurrentUser } from "~/stores/session";
 
 import ProfileCard from "./ProfileCard";
+import ProfileSkeleton from "./ProfileSkeleton";
 
 export default function Profile() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { id } = useRoute().params;
   const isFocused = useIsFocused();
   const requireMember = useRequireMember();
@@ -79,7 +84,7 @@ export default function Profile() {
         />
       ) : (
         <ScrollContent>
-          {isPending && <Skeleton rowCounts={[3, 2]} />}
+          {isPending && <ProfileSkeleton />}
           {profile && (
             <>
               <ProfileCard profile={profile} isOwn={isOwn} />
@@ -97,6 +102,10 @@ export default function Profile() {
               icon="account-off-outline"
               title={t("community.profile.goneTitle")}
               text={t("community.profile.goneText")}
+              action={{
+                label: t("common.back"),
+                onPress: () => navigation.goBack(),
+              }}
             />
           )}
           {error && !profile && !isGone && (

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
+import useAnnouncement from "~/hooks/useAnnouncement";
 import { CODE_LENGTH } from "~/lib/credentials";
 import { requestApi } from "~/network/client";
 import { describeError } from "~/network/errorMessages";
@@ -27,6 +28,8 @@ export default function CodeStep({ email, onVerified, onEditEmail }) {
       }
     },
   });
+  const errorText = error && describeError(error);
+  useAnnouncement(errorText);
 
   function handleChange(nextCode) {
     if (isPending || nextCode === code) {
@@ -50,7 +53,9 @@ export default function CodeStep({ email, onVerified, onEditEmail }) {
       <StepHeading icon="email-open-outline" title={t("auth.code.title")}>
         {t("auth.code.text")}
         {"\n"}
-        <Text variant="rowTitle">{email}</Text>
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
+          {email}
+        </Text>
       </StepHeading>
       <Card>
         <CodeInput
@@ -62,9 +67,8 @@ export default function CodeStep({ email, onVerified, onEditEmail }) {
           testID={error ? "sign-in-code-error" : undefined}
           variant="caption"
           color={error ? "error" : "secondaryText"}
-          aria-live="polite"
         >
-          {error ? describeError(error) : t("auth.code.hint")}
+          {errorText ?? t("auth.code.hint")}
         </Text>
         {code.length === CODE_LENGTH && (
           <Button

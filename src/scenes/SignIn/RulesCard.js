@@ -7,6 +7,7 @@ import CardHeader from "~/components/CardHeader";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import useAnnouncement from "~/hooks/useAnnouncement";
 import { MIN_TOUCH_SIZE, radii, spacing, useThemedStyles } from "~/theme";
 
 const RULE_ICONS = {
@@ -28,6 +29,7 @@ export default function RulesCard({ control }) {
     name: "hasAcceptedRules",
     rules: { required: t("auth.rules.required") },
   });
+  useAnnouncement(error?.message);
 
   return (
     <Card>
@@ -55,7 +57,7 @@ export default function RulesCard({ control }) {
         </Text>
       </Touchable>
       {error && (
-        <Text variant="caption" color="error" aria-live="polite">
+        <Text variant="caption" color="error">
           {error.message}
         </Text>
       )}

@@ -58,7 +58,7 @@ export default function SignIn() {
       title={t("auth.signIn")}
       onBack={step === "code" ? editEmail : () => navigation.goBack()}
     >
-      <ScrollContent>
+      <ScrollContent key={step}>
         {step === "email" && (
           <EmailStep defaultEmail={email} onCodeSent={handleCodeSent} />
         )}

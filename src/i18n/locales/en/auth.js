@@ -1,6 +1,6 @@
 export default {
   signIn: "Sign in",
-  signedIn: "Hi, {{name}}. You're signed in.",
+  signedIn: "Hi, {{name}}! You're signed in.",
   yourAccount: "Your account",
   guest: {
     title: "You're a guest",
@@ -73,9 +73,6 @@ export default {
   blocked: {
     title: "Blocked people",
     text: "You don't see their posts, and they don't see yours.",
-    unblock: "Unblock",
-    unblockName: "Unblock {{name}}",
-    unblocked: "You unblocked {{name}}.",
     empty: {
       title: "You haven't blocked anyone",
       text: "If someone bothers you, you can block them from their profile.",

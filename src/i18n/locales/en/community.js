@@ -1,6 +1,5 @@
 export default {
   title: "Community",
-  signIn: "Sign in",
   feed: {
     nearby: "Nearby",
     following: "Following",
@@ -49,10 +48,10 @@ export default {
       "You've used today's 20 mentions, so Altiro won't answer this post. They reset on {{resetTime}}.",
   },
   replies: {
-    none: "Replies",
+    title: "Replies",
     count_one: "{{count}} reply",
     count_other: "{{count}} replies",
-    empty: "No replies yet. Do you know more?",
+    empty: "No replies yet.",
     label: "Your reply",
     placeholder: "Write a reply…",
     send: "Send reply",
@@ -130,7 +129,6 @@ export default {
     follow: "Follow",
     isFollowing: "Following",
     unfollowHint: "Unfollow",
-    edit: "Edit profile",
     posts: "Last 24 hours",
     emptyTitle: "No posts",
     emptyText: "There are no posts from the last 24 hours.",
@@ -158,6 +156,8 @@ export default {
     text: "You'll stop following each other and seeing each other's posts and replies. You can undo this in Account.",
     done: "You blocked {{name}}",
     undo: "Unblock",
+    undoWithName: "Unblock {{name}}",
+    undone: "You unblocked {{name}}",
     blockedTitle: "You blocked this person",
     blockedText: "You don't see their posts, and they don't see yours.",
   },

@@ -32,7 +32,7 @@ export default {
     action: "Suspend author",
     title: "Suspend {{name}}?",
     text: "They'll be signed out and unable to sign in again, and everything they posted will be hidden.",
-    done: "You suspended {{name}}.",
+    done: "You suspended {{name}}",
   },
   errors: {
     cannot_suspend: "A moderator can't be suspended.",

@@ -20,9 +20,9 @@ export default {
   permission: {
     title: "Notifications are off",
     denied:
-      "Altiro needs your permission to notify you. Until then, alerts only appear under the bell.",
+      "Altiro needs your permission to notify you. Until then, alerts only appear inside the app.",
     blocked:
-      "Allow them in your phone's settings. Until then, alerts only appear under the bell.",
+      "Allow them in your phone's settings. Until then, alerts only appear inside the app.",
     allow: "Allow notifications",
   },
   settings: {
@@ -32,7 +32,7 @@ export default {
     minMagnitude: "Minimum magnitude",
     radius: "Distance from {{city}}",
     radiusKm: "{{radiusKm}} km",
-    allOfChile: "All of Chile",
+    anyDistance: "Any",
     unsent:
       "Your changes are saved on this phone. They will apply as soon as we can send them.",
     delayTitle: "Alerts can be late when the app is closed",
@@ -56,16 +56,13 @@ export default {
     emptyTitle: "No alerts yet",
     emptyText:
       "Earthquakes, weather and anything else you choose will be here, even if you miss the notification.",
-    loadMore: "Show older",
     retention: "We keep your alerts for 7 days.",
   },
   deviceData: {
-    title: "Delete my data",
+    action: "Delete my data",
     hint: "What we hold about this phone",
-    confirmTitle: "Delete this phone's data?",
-    confirmText:
-      "We will erase your city, preferences, alerts and questions to the assistant from our server. You will get no notifications until you turn them on again.",
-    confirm: "Delete data",
+    title: "Delete this phone's data?",
+    text: "We will erase your city, preferences, alerts and questions to the assistant from our server. You will get no notifications until you turn them on again.",
     done: "This phone's data was deleted.",
   },
 };

@@ -1,6 +1,6 @@
 export default {
   signIn: "Iniciar sesión",
-  signedIn: "Hola, {{name}}. Ya iniciaste sesión.",
+  signedIn: "¡Hola, {{name}}! Ya iniciaste sesión.",
   yourAccount: "Tu cuenta",
   guest: {
     title: "Estás como invitado",
@@ -72,10 +72,7 @@ export default {
   },
   blocked: {
     title: "Personas bloqueadas",
-    text: "No ves lo que publican, y no ven lo que publicas tú.",
-    unblock: "Desbloquear",
-    unblockName: "Desbloquear a {{name}}",
-    unblocked: "Desbloqueaste a {{name}}.",
+    text: "No ves lo que publican, y ellas tampoco ven lo que publicas tú.",
     empty: {
       title: "No has bloqueado a nadie",
       text: "Si alguien te molesta, puedes bloquear a esa persona desde su perfil.",

@@ -1,6 +1,5 @@
 export default {
   title: "Comunidad",
-  signIn: "Iniciar sesión",
   feed: {
     nearby: "Cerca",
     following: "Siguiendo",
@@ -36,7 +35,7 @@ export default {
     readMore: "Ver\u00a0más",
     options: "Más opciones",
     gone: {
-      title: "Esta publicación ya no está",
+      title: "Publicación no disponible",
       text: "Las publicaciones duran 24 horas, y también se pueden eliminar antes.",
     },
   },
@@ -49,10 +48,10 @@ export default {
       "Ya usaste tus 20 menciones de hoy, así que Altiro no responderá esta publicación. Se renuevan el {{resetTime}}.",
   },
   replies: {
-    none: "Respuestas",
+    title: "Respuestas",
     count_one: "{{count}} respuesta",
     count_other: "{{count}} respuestas",
-    empty: "Nadie ha respondido todavía. ¿Sabes algo más?",
+    empty: "Nadie ha respondido todavía.",
     label: "Tu respuesta",
     placeholder: "Escribe una respuesta…",
     send: "Enviar respuesta",
@@ -79,8 +78,8 @@ export default {
     mention: "Pregúntale a @altiro",
     mentionHint: "Altiro responderá en tu publicación con datos públicos.",
     location: "Agregar mi ubicación",
-    locationOff: "Se muestra solo la comuna y una distancia aproximada",
-    locationOn: "{{place}} · aproximada a 1\u00a0km",
+    locationOff: "Solo se ven la comuna y la distancia",
+    locationOn: "{{place}} · con margen de 1\u00a0km",
     locating: "Buscando tu ubicación…",
     locationFailures: {
       denied:
@@ -130,7 +129,6 @@ export default {
     follow: "Seguir",
     isFollowing: "Siguiendo",
     unfollowHint: "Dejar de seguir",
-    edit: "Editar perfil",
     posts: "Últimas 24 horas",
     emptyTitle: "Sin publicaciones",
     emptyText: "No hay publicaciones de las últimas 24 horas.",
@@ -138,10 +136,10 @@ export default {
     goneText: "Puede que la cuenta se haya eliminado.",
   },
   report: {
-    action: "Denunciar",
+    action: "Reportar",
     title: "¿Cuál es el problema?",
     text: "Lo revisará un moderador. Nadie más sabrá que fuiste tú.",
-    submit: "Enviar denuncia",
+    submit: "Enviar reporte",
     sent: "Gracias. Un moderador lo revisará.",
     reasons: {
       spam: "Spam o publicidad",
@@ -155,9 +153,11 @@ export default {
     action: "Bloquear",
     actionWithName: "Bloquear a {{name}}",
     title: "¿Bloquear a {{name}}?",
-    text: "Dejarán de seguirse y de ver sus publicaciones y respuestas. Puedes deshacerlo en Cuenta.",
+    text: "No verás lo que publica, no verá lo tuyo y dejarán de seguirse. Puedes deshacerlo en Cuenta.",
     done: "Bloqueaste a {{name}}",
     undo: "Desbloquear",
+    undoWithName: "Desbloquear a {{name}}",
+    undone: "Desbloqueaste a {{name}}",
     blockedTitle: "Bloqueaste a esta persona",
     blockedText: "No ves lo que publica, y tampoco ve lo que publicas tú.",
   },
@@ -181,7 +181,7 @@ export default {
     reply_limit:
       "Llegaste al límite de 60 respuestas por hora. Podrás responder de nuevo a las {{resetTime}}.",
     report_limit:
-      "Llegaste al límite de 20 denuncias por hora. Podrás denunciar de nuevo a las {{resetTime}}.",
+      "Llegaste al límite de 20 reportes por hora. Podrás reportar de nuevo a las {{resetTime}}.",
     reaction_limit:
       "Llegaste al límite de 300 reacciones por hora. Podrás reaccionar de nuevo a las {{resetTime}}.",
     follow_limit:

@@ -19,8 +19,8 @@ export default {
   },
   alreadyDecided: "Este reporte ya estaba resuelto.",
   dismiss: {
-    action: "Descartar",
-    done: "Reporte descartado. El contenido queda visible.",
+    action: "Desestimar",
+    done: "Reporte desestimado. El contenido queda visible.",
   },
   hide: {
     action: "Ocultar",
@@ -32,7 +32,7 @@ export default {
     action: "Suspender al autor",
     title: "¿Suspender a {{name}}?",
     text: "Se cerrará su sesión, no podrá volver a entrar y se ocultará todo lo que publicó.",
-    done: "Suspendiste a {{name}}.",
+    done: "Suspendiste a {{name}}",
   },
   errors: {
     cannot_suspend: "No se puede suspender a alguien del equipo de moderación.",

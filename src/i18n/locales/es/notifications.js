@@ -20,9 +20,9 @@ export default {
   permission: {
     title: "Las notificaciones están desactivadas",
     denied:
-      "Altiro necesita tu permiso para avisarte. Mientras tanto, los avisos solo quedan en la campana.",
+      "Altiro necesita tu permiso para avisarte. Mientras tanto, los avisos solo se ven dentro de la app.",
     blocked:
-      "Permítelas en los ajustes del teléfono. Mientras tanto, los avisos solo quedan en la campana.",
+      "Permítelas en los ajustes del teléfono. Mientras tanto, los avisos solo se ven dentro de la app.",
     allow: "Permitir notificaciones",
   },
   settings: {
@@ -32,7 +32,7 @@ export default {
     minMagnitude: "Magnitud mínima",
     radius: "Distancia desde {{city}}",
     radiusKm: "{{radiusKm}} km",
-    allOfChile: "Todo Chile",
+    anyDistance: "Todas",
     unsent:
       "Guardamos tus cambios en el teléfono. Se aplicarán apenas podamos enviarlos.",
     delayTitle: "Con la app cerrada pueden tardar",
@@ -56,16 +56,13 @@ export default {
     emptyTitle: "No tienes avisos",
     emptyText:
       "Aquí verás los sismos, el clima y lo demás que elijas recibir, aunque no alcances a ver la notificación.",
-    loadMore: "Ver anteriores",
     retention: "Guardamos tus avisos por 7 días.",
   },
   deviceData: {
-    title: "Eliminar mis datos",
+    action: "Eliminar mis datos",
     hint: "Lo que guardamos de este teléfono",
-    confirmTitle: "¿Eliminar los datos de este teléfono?",
-    confirmText:
-      "Borraremos de nuestro servidor tu ciudad, tus preferencias, tus avisos y tus preguntas al asistente. Dejarás de recibir notificaciones hasta que vuelvas a activarlas.",
-    confirm: "Eliminar datos",
+    title: "¿Eliminar los datos de este teléfono?",
+    text: "Borraremos de nuestro servidor tu ciudad, tus preferencias, tus avisos y tus preguntas al asistente. Dejarás de recibir notificaciones hasta que vuelvas a activarlas.",
     done: "Eliminamos los datos de este teléfono.",
   },
 };
