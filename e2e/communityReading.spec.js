@@ -1,5 +1,6 @@
 const { disconnectApi } = require("./support/app");
 const {
+  buildUniqueText,
   createPost,
   getPostCard,
   openCommunity,
@@ -154,4 +155,24 @@ test("the viewer swipes to the next photo and zooms on a double tap", async ({
   await expect
     .poll(async () => (await secondPhoto.boundingBox()).width)
     .toBeCloseTo(390 * 2.5, 0);
+});
+
+test("the feed empties while its posts are removed in a burst", async ({
+  page,
+}) => {
+  const author = await createMember();
+  const text = buildUniqueText("Corte de agua");
+  const posts = await Promise.all(
+    Array.from({ length: 8 }, (_, index) =>
+      createPost(author, { text: `${text} ${"sigue ".repeat(index * 6)}` }),
+    ),
+  );
+  await openCommunity(page);
+  await expect(getPostCard(page, text).first()).toBeVisible();
+
+  for (const { id } of posts) {
+    await author.callApi("DELETE", `/posts/${id}`);
+  }
+
+  await expect(getPostCard(page, text)).toHaveCount(0);
 });

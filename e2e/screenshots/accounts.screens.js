@@ -14,6 +14,7 @@ const {
 const { dismissAllReports, fileReports } = require("../support/reports");
 
 const { captureScreen } = require("./capture");
+const { captureFirstLoad } = require("./firstLoad");
 
 async function openAccountAs(page, member) {
   await launchApp(page);
@@ -25,6 +26,9 @@ async function openAccountAs(page, member) {
 test("sign-in", async ({ page }) => {
   const email = buildEmail();
   await launchApp(page, { path: "/account" });
+  await expect(page.getByTestId("account-sign-in")).toBeVisible();
+  await captureScreen(page, "account-guest", { isFullHeight: true });
+
   await page.getByTestId("account-sign-in").click();
   await captureScreen(page, "sign-in-email");
 
@@ -47,12 +51,19 @@ test("sign-in", async ({ page }) => {
   await page.getByTestId("sign-in-code").fill(code);
   await page.getByTestId("display-name").fill("Camila R.");
   await page.getByTestId("sign-in-accept-rules").click();
-  await captureScreen(page, "sign-in-profile");
+  await captureScreen(page, "sign-in-profile", { isFullHeight: true });
 });
 
 test("member", async ({ page }) => {
-  await openAccountAs(page, await createMember({ role: "moderator" }));
-  await captureScreen(page, "account-member", { height: 1250 });
+  await openAccountAs(
+    page,
+    await createMember({
+      displayName: "María de los Ángeles Errázuriz",
+      role: "moderator",
+    }),
+  );
+  await expect(page.getByTestId("account-member")).toBeVisible();
+  await captureScreen(page, "account-member", { isFullHeight: true });
 
   await page.getByTestId("account-delete").click();
   await captureScreen(page, "account-delete");
@@ -79,7 +90,12 @@ test("blocked people", async ({ page }) => {
   const member = await createMember();
   await page.goto("/");
   await signIn(page, member);
-  await page.goto("/account/blocked");
+  await page.goto("/moderation");
+  await expect(page.getByTestId("moderation-forbidden")).toBeVisible();
+  await captureScreen(page, "moderation-forbidden");
+
+  await captureFirstLoad(page, "blocked", "/account/blocked", "/blocks");
+  await page.reload();
   await expect(page.getByTestId("blocked-empty")).toBeVisible();
   await captureScreen(page, "blocked-empty");
 
@@ -96,7 +112,13 @@ test("moderation", async ({ page }) => {
   const moderator = await createMember({ role: "moderator" });
   await dismissAllReports(moderator);
   await openAccountAs(page, moderator);
-  await page.getByTestId("account-moderation").click();
+  await captureFirstLoad(
+    page,
+    "moderation",
+    "/moderation",
+    "/moderation/reports",
+  );
+  await page.reload();
   await expect(page.getByTestId("moderation-empty")).toBeVisible();
   await captureScreen(page, "moderation-empty");
 
@@ -119,7 +141,7 @@ test("moderation", async ({ page }) => {
   await fileReports({ postId: question.id, replyId: reply.id }, ["abuse"]);
   await page.reload();
   await expect(page.getByTestId("moderation-report").first()).toBeVisible();
-  await captureScreen(page, "moderation", { height: 1100 });
+  await captureScreen(page, "moderation", { isFullHeight: true });
 
   await page.getByTestId("moderation-suspend").first().click();
   await captureScreen(page, "moderation-suspend");

@@ -4,6 +4,7 @@ const { expect, test } = require("../support/fixtures");
 const { API_URL } = require("../support/stack");
 
 const { captureScreen } = require("./capture");
+const { captureFirstLoad } = require("./firstLoad");
 
 const ASK_URL = `${API_URL}/assistant/ask`;
 
@@ -42,6 +43,35 @@ test("assistant without an answer", async ({ page }) => {
   await captureScreen(page, "assistant-offline");
 });
 
+test("assistant past the daily limit", async ({ page }) => {
+  await launchApp(page);
+  await page.route(ASK_URL, (route) =>
+    route.fulfill({
+      status: 429,
+      headers: {
+        "Retry-After": "52200",
+        "Access-Control-Expose-Headers": "Retry-After",
+      },
+      json: { code: "question_limit" },
+    }),
+  );
+  await askQuestion(page, "¿Llueve mañana?");
+  await expect(page.getByTestId("toast")).toBeVisible();
+  await captureScreen(page, "assistant-limit");
+});
+
+test("first load of the daily summary", async ({ page }) => {
+  // Home's response would fill the summary's cache.
+  await page.route(`${API_URL}/home?*`, () => {});
+  await launchApp(page);
+  await captureFirstLoad(
+    page,
+    "daily-summary",
+    "/daily-summary",
+    "/daily-summary*",
+  );
+});
+
 test("daily summary", async ({ page }) => {
   await launchApp(page);
   await page.getByTestId("home-daily-summary").scrollIntoViewIfNeeded();
@@ -49,5 +79,5 @@ test("daily summary", async ({ page }) => {
 
   await page.getByTestId("home-daily-summary").click();
   await expect(page.getByTestId("daily-summary-share")).toBeVisible();
-  await captureScreen(page, "daily-summary", { height: 1200 });
+  await captureScreen(page, "daily-summary", { isFullHeight: true });
 });

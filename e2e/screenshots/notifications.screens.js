@@ -5,9 +5,10 @@ const {
   test,
   waitForDeviceSave,
 } = require("../support/notifications");
-const { callControl } = require("../support/stack");
+const { API_URL, callControl } = require("../support/stack");
 
 const { captureScreen } = require("./capture");
+const { captureFirstLoad } = require("./firstLoad");
 
 test("notification settings", async ({ page }) => {
   await launchApp(page, { path: "/account/notifications" });
@@ -15,8 +16,9 @@ test("notification settings", async ({ page }) => {
   await captureScreen(page, "notification-settings-denied");
 
   await page.getByTestId("notification-allow").click();
-  await captureScreen(page, "notification-settings");
-  await captureScreen(page, "notification-settings-full", { height: 1150 });
+  await captureScreen(page, "notification-settings", {
+    isFullHeight: true,
+  });
 
   await disconnectApi(page);
   await page.getByTestId("notification-toggle-quake").click();
@@ -63,14 +65,18 @@ test("inbox", async ({ page, addEarthquake }) => {
   await captureScreen(page, "inbox");
 });
 
-test("inbox failure", async ({ page }) => {
-  await page.route("**/notifications*", (route) =>
-    route.fulfill({ status: 503 }),
-  );
+test("first load of the inbox", async ({ page }) => {
+  const apiPath = "/devices/*/notifications*";
+  // The bell's request would fill the inbox's cache.
+  await page.route(`${API_URL}${apiPath}`, () => {});
   await launchApp(page);
-  await page.getByTestId("header-inbox").click();
-  await expect(page.getByTestId("load-failure")).toBeVisible();
-  await captureScreen(page, "inbox-failed");
+  await captureFirstLoad(page, "inbox", "/inbox", apiPath);
+});
+
+test("invitation", async ({ page }) => {
+  await launchApp(page);
+  await page.getByTestId("notification-invite-accept").scrollIntoViewIfNeeded();
+  await captureScreen(page, "notification-invite");
 });
 
 test("device data", async ({ page }) => {
