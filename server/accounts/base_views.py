@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from typing import Any, cast
 
 from rest_framework.permissions import (
-    SAFE_METHODS,
     AllowAny,
     BasePermission,
     IsAuthenticated,
@@ -24,14 +23,6 @@ def get_optional_member(request: Request) -> User | None:
     return request.user if isinstance(request.user, User) else None
 
 
-class HasCompleteProfileOrReadOnly(BasePermission):
-    code = "profile_incomplete"
-    message = "Set displayName and hasAcceptedRules with PATCH /me first."
-
-    def has_permission(self, request: Request, view: APIView) -> bool:
-        return request.method in SAFE_METHODS or get_member(request).has_complete_profile
-
-
 class IsModerator(BasePermission):
     def has_permission(self, request: Request, view: APIView) -> bool:
         return get_member(request).is_moderator
@@ -44,20 +35,14 @@ class OptionalMemberView(APIView):
     permission_classes: Sequence[Any] = (AllowAny,)
 
 
-class SignedInView(OptionalMemberView):
-    """Also admits a user who has not yet chosen a name and accepted the rules."""
-
-    permission_classes = (IsAuthenticated,)
-
-
 class MemberView(OptionalMemberView):
-    permission_classes = (IsAuthenticated, HasCompleteProfileOrReadOnly)
+    permission_classes = (IsAuthenticated,)
 
 
 class MemberWriteView(OptionalMemberView):
     """Anyone reads; only members write."""
 
-    permission_classes = (IsAuthenticatedOrReadOnly, HasCompleteProfileOrReadOnly)
+    permission_classes = (IsAuthenticatedOrReadOnly,)
 
 
 class ModeratorView(OptionalMemberView):

@@ -57,10 +57,6 @@ class User(AbstractBaseUser):
     def has_accepted_rules(self) -> bool:
         return self.rules_accepted_at is not None
 
-    @property
-    def has_complete_profile(self) -> bool:
-        return self.has_accepted_rules and bool(self.display_name)
-
 
 class Session(models.Model):
     """One sign-in. Its token is valid for as long as the row exists."""

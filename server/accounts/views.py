@@ -5,7 +5,7 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.base_views import MemberView, SignedInView, get_member
+from accounts.base_views import MemberView, get_member
 from accounts.models import Session
 from accounts.serializers import (
     AccountSerializer,
@@ -55,14 +55,14 @@ class VerifyCodeView(PublicView):
         return build_response(request, SignInSerializer, sign_in)
 
 
-class LogoutView(SignedInView):
+class LogoutView(MemberView):
     @extend_schema(request=None, responses={204: None, **describe_errors(401)})
     def post(self, request: Request) -> Response:
         revoke_sessions(user=get_member(request), session_id=cast(Session, request.auth).id)
         return Response(status=204)
 
 
-class AccountView(SignedInView):
+class AccountView(MemberView):
     @extend_schema(responses={200: AccountSerializer, **describe_errors(401)})
     def get(self, request: Request) -> Response:
         return build_response(request, AccountSerializer, get_member(request))
@@ -87,7 +87,7 @@ class UploadView(MemberView):
 
     @extend_schema(
         request=UploadSerializer,
-        responses={201: PhotoSerializer, **describe_errors(400, 401, 403, 413, 415, 429, 503)},
+        responses={201: PhotoSerializer, **describe_errors(400, 401, 413, 415, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         file = validate_body(request, UploadSerializer)["file"]

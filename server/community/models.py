@@ -139,6 +139,10 @@ class Post(models.Model):
     def position(self) -> Position:
         return Position(self.lat, self.lng)
 
+    @property
+    def photo_file_names(self) -> list[str]:
+        return [attachment.photo.file_name for attachment in self.attachments.all()]
+
 
 class PostPhoto(models.Model):
     post = models.ForeignKey(Post, models.CASCADE, related_name="attachments")

@@ -20,7 +20,8 @@ from community.models import (
     ReactionKind,
 )
 from core.pagination import CursorQuerySerializer
-from photos.serializers import PhotoSerializer
+from photos.serializers import FileUrlField, PhotoSerializer
+from realtime.rooms import encode_cell
 
 # Unicode categories of controls, format characters, separators and combining marks.
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Zs", "Zl", "Zp", "Mn"}
@@ -45,10 +46,10 @@ class FeedQuerySerializer(OptionalPositionSerializer, CursorQuerySerializer):
         attrs = super().validate(attrs)
         if center := attrs["position"] or ("commune" in attrs and attrs["commune"].position):
             attrs["center"] = center
-        if len(attrs.keys() & {"center", "feed", "author"}) != 1:
-            raise serializers.ValidationError(
-                "Send exactly one of: lat and lng or commune; feed; author."
-            )
+        if not attrs.keys() & {"center", "feed", "author"}:
+            raise serializers.ValidationError("Send lat and lng, commune, feed or author.")
+        if attrs.keys() >= {"feed", "author"}:
+            raise serializers.ValidationError("Send either feed or author.")
         return attrs
 
 
@@ -73,6 +74,7 @@ class NewReactionSerializer(serializers.Serializer):
 class ReplySerializer(serializers.Serializer):
     id = serializers.UUIDField()
     post_id = serializers.UUIDField()
+    author_id = serializers.UUIDField(allow_null=True)
     author = PublicUserSerializer(allow_null=True)
     text = serializers.CharField()
     created_at = serializers.DateTimeField()
@@ -100,14 +102,21 @@ class PostSerializer(serializers.Serializer):
     """Reads a post of `get_post` or `get_feed_page`. The context must hold the request."""
 
     id = serializers.UUIDField()
+    author_id = serializers.UUIDField()
     author = PublicUserSerializer()
     text = serializers.CharField()
     photos = PostPhotoSerializer(source="attachments", many=True)
+    photo_urls = serializers.ListField(source="photo_file_names", child=FileUrlField())
     place = serializers.SerializerMethodField()
     lat = serializers.SerializerMethodField()
     lng = serializers.SerializerMethodField()
+    geohash = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
     expires_at = serializers.DateTimeField()
+    status = serializers.ChoiceField(ContentStatus.choices)
+    is_assistant = serializers.BooleanField(
+        default=False, help_text="Always false: the assistant writes only replies."
+    )
     reply_count = serializers.IntegerField()
     reaction_counts = ReactionCountsSerializer()
     my_reaction = serializers.ChoiceField(ReactionKind.choices, allow_null=True)
@@ -123,6 +132,9 @@ class PostSerializer(serializers.Serializer):
 
     def get_lng(self, post: Post) -> float | None:
         return post.lng if post.has_location else None
+
+    def get_geohash(self, post: Post) -> str | None:
+        return encode_cell(post.position) if post.has_location else None
 
     @extend_schema_field(serializers.ChoiceField(AssistantState.choices, allow_null=True))
     def get_assistant_state(self, post: Post) -> str | None:

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from accounts.serializers import PublicUserSerializer
 from community.serializers import PostPhotoSerializer
-from moderation.models import ReportReason
+from moderation.models import ReportReason, ReportState
 
 
 class NewReportSerializer(serializers.Serializer):
@@ -13,6 +13,12 @@ class NewReportSerializer(serializers.Serializer):
 
 class ReportSerializer(serializers.Serializer):
     id = serializers.UUIDField()
+    post_id = serializers.UUIDField()
+    reply_id = serializers.UUIDField(allow_null=True)
+    reporter_id = serializers.UUIDField()
+    reason = serializers.ChoiceField(ReportReason.choices)
+    state = serializers.ChoiceField(ReportState.choices)
+    created_at = serializers.DateTimeField()
 
 
 class ReasonCountSerializer(serializers.Serializer):

@@ -21,7 +21,7 @@ class ReportView(MemberView):
         responses={
             200: ReportSerializer,
             201: ReportSerializer,
-            **describe_errors(400, 401, 403, 404, 429),
+            **describe_errors(400, 401, 404, 429),
         },
     )
     def post(self, request: Request) -> Response:

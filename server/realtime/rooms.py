@@ -43,9 +43,13 @@ def build_post_room(post_id: UUID) -> str:
     return f"{POST_PREFIX}{post_id}"
 
 
+def encode_cell(position: Position) -> str:
+    """Return the geohash of the cell that contains `position`."""
+    return pygeohash.encode(position.lat, position.lng, GEOHASH_PRECISION)
+
+
 def build_area_room(position: Position) -> str:
-    """Return the room of the cell that contains `position`."""
-    return f"{AREA_PREFIX}{pygeohash.encode(position.lat, position.lng, GEOHASH_PRECISION)}"
+    return f"{AREA_PREFIX}{encode_cell(position)}"
 
 
 def build_nearby_rooms(center: Position) -> list[str]:

@@ -56,7 +56,8 @@ def verify_sign_in_code(*, email: str, code: str, client_address: str, language:
     if not _redeem_code(email, code):
         raise IncorrectCodeError("code does not match the latest code sent to email.")
 
-    user, _is_new = User.objects.get_or_create(email=email, defaults={"locale": language})
+    defaults = {"locale": language, "display_name": _generate_display_name(language)}
+    user, _is_new = User.objects.get_or_create(email=email, defaults=defaults)
     if user.suspended_at:
         raise AccountSuspendedError("A moderator suspended this account.")
     return user
@@ -85,6 +86,12 @@ def _redeem_code(email: str, code: str) -> bool:
     stored_code.failed_attempt_count += 1
     stored_code.save()
     return False
+
+
+def _generate_display_name(language: str) -> str:
+    """Return the name of a member who has not chosen one. It reveals nothing of their email."""
+    with translation.override(language):
+        return gettext("Member %(number)04d") % {"number": secrets.randbelow(10_000)}
 
 
 def _send_code_email(email: str, code: str, language: str) -> None:

@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -29,10 +30,14 @@ def test_code_gives_a_working_token(api_client):
     assert response.json()["email"] == EMAIL
 
 
-def test_new_user_has_no_name_and_has_not_accepted_the_rules():
+def test_new_user_gets_a_generated_name():
     user = verify_code(receive_code()).json()["user"]
 
-    assert (user["displayName"], user["hasAcceptedRules"]) == ("", False)
+    assert re.fullmatch(r"Miembro \d{4}", user["displayName"])
+
+
+def test_new_user_has_not_accepted_the_rules():
+    assert verify_code(receive_code()).json()["user"]["hasAcceptedRules"] is False
 
 
 def test_new_user_takes_the_language_of_the_request():

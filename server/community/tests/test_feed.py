@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -89,7 +90,7 @@ def test_author_feed_lists_only_that_member(api_client):
         {"lat": -33.4},
         {"lat": "NaN", "lng": -70.6},
         {"feed": "popular"},
-        {"feed": "following", "commune": NUNOA},
+        {"feed": "following", "author": str(uuid4())},
         {"author": "camila"},
         {**CENTER, "cursor": "next"},
         {**CENTER, "cursor": f"{10**30}_{'0' * 32}"},
@@ -133,3 +134,12 @@ def test_page_takes_three_queries_with_authentication(
         response = member_client.get("/posts", query)
 
     assert len(list_ids(response)) == post_count
+
+
+def test_following_feed_ignores_a_commune(member, member_client):
+    followed_post, _nearby_post = PostFactory.create_batch(2)
+    Follow.objects.create(follower=member, followee=followed_post.author)
+
+    response = member_client.get("/posts", {"feed": "following", "commune": NUNOA})
+
+    assert list_ids(response) == [str(followed_post.id)]

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from accounts.tests.clients import build_client
 from accounts.tests.factories import UserFactory
+from accounts.tests.sign_in import receive_code, verify_code
 from communes.catalog import get_commune
 from community.models import Post
 from community.tests.factories import PostFactory
@@ -22,6 +23,25 @@ def test_new_post_is_first_in_the_nearby_feed(member_client):
     post = send_post(member_client).json()
 
     assert fetch_nearby_ids(member_client)[0] == post["id"]
+
+
+def test_member_can_post_right_after_the_first_sign_in(api_client):
+    token = verify_code(receive_code()).json()["token"]
+    api_client.credentials(HTTP_AUTHORIZATION=f"Bearer {token}")
+
+    assert send_post(api_client).status_code == 201
+
+
+def test_post_states_its_author_status_and_cell(member, member_client):
+    post = send_post(member_client, lat=-33.44, lng=-70.65).json()
+
+    expected = {
+        "authorId": str(member.id),
+        "status": "live",
+        "isAssistant": False,
+        "geohash": "66jc",
+    }
+    assert {name: post[name] for name in expected} == expected
 
 
 def test_post_expires_24_hours_after_its_creation(member_client):
@@ -46,7 +66,7 @@ def test_place_is_the_commune_of_the_position(member_client):
 def test_post_without_location_shows_no_place_or_position(member_client):
     post = send_post(member_client).json()
 
-    assert (post["place"], post["lat"], post["lng"]) == (None, None, None)
+    assert [post[name] for name in ("place", "lat", "lng", "geohash")] == [None] * 4
 
 
 def test_post_without_location_is_filed_at_the_town_point(member_client):
@@ -67,6 +87,14 @@ def test_photos_keep_the_order_of_media_ids(member, member_client):
     post = send_post(member_client, mediaIds=media_ids).json()
 
     assert [photo["id"] for photo in post["photos"]] == media_ids
+
+
+def test_photo_urls_are_those_of_the_photos(member, member_client):
+    media_ids = [create_photo(uploader_id=member.id).id for _ in range(2)]
+
+    post = send_post(member_client, mediaIds=media_ids).json()
+
+    assert post["photoUrls"] == [post["photos"][0]["url"], post["photos"][1]["url"]]
 
 
 def test_foreign_photo_stores_nothing(member, member_client):

@@ -73,3 +73,7 @@ def test_reply_over_the_hourly_limit_is_not_stored(member_client, post):
     response = send_reply(member_client, post)
 
     assert (response.json()["code"], Reply.objects.count()) == ("reply_limit", 60)
+
+
+def test_reply_states_its_author_id(member, member_client):
+    assert send_reply(member_client, PostFactory()).json()["authorId"] == str(member.id)

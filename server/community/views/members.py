@@ -30,14 +30,14 @@ class ProfileView(OptionalMemberView):
 
 class FollowView(MemberView):
     @extend_schema(
-        request=None, responses={200: ProfileSerializer, **describe_errors(400, 401, 403, 404, 429)}
+        request=None, responses={200: ProfileSerializer, **describe_errors(400, 401, 404, 429)}
     )
     def post(self, request: Request, id: UUID) -> Response:
         member = get_member(request)
         follow_user(follower=member, followee=get_visible_user(id, member))
         return build_response(request, ProfileSerializer, get_profile(id, member))
 
-    @extend_schema(responses={200: ProfileSerializer, **describe_errors(401, 403, 404)})
+    @extend_schema(responses={200: ProfileSerializer, **describe_errors(401, 404)})
     def delete(self, request: Request, id: UUID) -> Response:
         member = get_member(request)
         unfollow_user(follower=member, followee=get_visible_user(id, member))
@@ -57,13 +57,13 @@ class BlockListView(MemberView):
 
 
 class BlockView(MemberView):
-    @extend_schema(request=None, responses={204: None, **describe_errors(400, 401, 403, 404)})
+    @extend_schema(request=None, responses={204: None, **describe_errors(400, 401, 404)})
     def post(self, request: Request, id: UUID) -> Response:
         blocked = get_object_or_404(User.objects.active(), id=id)
         block_user(blocker=get_member(request), blocked=blocked)
         return Response(status=204)
 
-    @extend_schema(responses={204: None, **describe_errors(401, 403, 404)})
+    @extend_schema(responses={204: None, **describe_errors(401, 404)})
     def delete(self, request: Request, id: UUID) -> Response:
         unblock_user(blocker=get_member(request), blocked_id=id)
         return Response(status=204)

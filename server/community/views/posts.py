@@ -33,10 +33,10 @@ class PostListView(MemberWriteView):
     def get(self, request: Request) -> Response:
         query = validate_query(request, FeedQuerySerializer)
         viewer = get_optional_member(request)
-        if "center" in query:
-            posts = selectors.list_nearby_posts(viewer, query["center"])
-        elif "author" in query:
+        if "author" in query:
             posts = selectors.list_member_posts(viewer, query["author"])
+        elif "feed" not in query:
+            posts = selectors.list_nearby_posts(viewer, query["center"])
         elif viewer:
             posts = selectors.list_followed_posts(viewer)
         else:
@@ -49,7 +49,7 @@ class PostListView(MemberWriteView):
         responses={
             200: PostSerializer,
             201: PostSerializer,
-            **describe_errors(400, 401, 403, 409, 429),
+            **describe_errors(400, 401, 409, 429),
         },
     )
     def post(self, request: Request) -> Response:
@@ -80,14 +80,14 @@ class PostView(MemberWriteView):
 class ReactionView(MemberView):
     @extend_schema(
         request=NewReactionSerializer,
-        responses={200: ReactionSummarySerializer, **describe_errors(400, 401, 403, 404, 429)},
+        responses={200: ReactionSummarySerializer, **describe_errors(400, 401, 404, 429)},
     )
     def put(self, request: Request, id: UUID) -> Response:
         kind = validate_body(request, NewReactionSerializer)["kind"]
         post = set_reaction(post_id=id, user=get_member(request), kind=kind)
         return _build_reaction_response(request, post, kind)
 
-    @extend_schema(responses={200: ReactionSummarySerializer, **describe_errors(401, 403, 404)})
+    @extend_schema(responses={200: ReactionSummarySerializer, **describe_errors(401, 404)})
     def delete(self, request: Request, id: UUID) -> Response:
         post = remove_reaction(post_id=id, user=get_member(request))
         return _build_reaction_response(request, post, None)

@@ -33,7 +33,7 @@ class ReplyListView(MemberWriteView):
         responses={
             200: ReplySerializer,
             201: ReplySerializer,
-            **describe_errors(400, 401, 403, 404, 409, 429),
+            **describe_errors(400, 401, 404, 409, 429),
         },
     )
     def post(self, request: Request, id: UUID) -> Response:

@@ -83,3 +83,15 @@ def test_third_of_twenty_simultaneous_reports_hides_the_post(post):
     responses = run_concurrently(lambda client: send_report(client, post), clients)
 
     assert Counter(response.status_code for response in responses) == {201: 3, 404: 17}
+
+
+def test_response_describes_the_report(member, member_client, post):
+    report = send_report(member_client, post, reason="abuse").json()
+
+    expected = {
+        "postId": str(post.id),
+        "reporterId": str(member.id),
+        "reason": "abuse",
+        "state": "open",
+    }
+    assert {name: report[name] for name in expected} == expected

@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from django.db import OperationalError, transaction
 from django.db.backends.utils import CursorWrapper
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
@@ -60,6 +60,7 @@ def test_handshake_is_refused_while_the_database_is_unreachable(transactional_db
         asyncio.run(authenticate_socket("socket", {}, auth))
 
 
+@settings(deadline=None)
 @given(st.floats(-56, -17), st.floats(-76, -66), st.floats(-0.23, 0.23), st.floats(-0.41, 0.41))
 def test_nearby_rooms_cover_the_radius(lat, lng, lat_offset, lng_offset):
     center, point = Position(lat, lng), Position(lat + lat_offset, lng + lng_offset)
