@@ -46,6 +46,17 @@ test("a city that the user picked stays when the device is elsewhere", async ({
   await expect(page.getByTestId("home-city")).toContainText("Temuco");
 });
 
+test("the last step goes back to correct the city", async ({ page }) => {
+  await page.goto("/");
+  await page.getByTestId("onboarding-continue").click();
+  await page.getByTestId("onboarding-pick-city").click();
+  await pickCity(page, "Arica");
+
+  await page.getByTestId("onboarding-back").click();
+
+  await expect(page.getByTestId("onboarding-pick-city")).toBeVisible();
+});
+
 test("a visitor abroad is asked to pick a city", async ({ page }) => {
   await grantLocation(page, POSITIONS.madrid);
   await page.goto("/");

@@ -67,6 +67,21 @@ test("the saved vehicle survives a restart", async ({ page }) => {
   );
 });
 
+test("Home warns an old car's owner and leads to the digits", async ({
+  page,
+}) => {
+  await launchApp(page, { path: "/transport" });
+  await page.getByTestId("vehicle-edit").click();
+  await page.getByTestId("vehicle-digit-1").click();
+  await page.getByTestId("vehicle-group-catalytic").click();
+  await page.getByTestId("vehicle-save").click();
+  await page.goto("/");
+
+  await page.getByText("Hoy te toca restricción").click();
+
+  await expect(page.getByTestId("vehicle-edit")).toBeInViewport();
+});
+
 test("a declared episode shows on its day", async ({ page, transport }) => {
   await transport.declareEpisode("2026-07-15", "preemergencia");
 

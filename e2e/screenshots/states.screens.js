@@ -61,7 +61,12 @@ test("first load", async ({ page }) => {
 });
 
 test("failed with nothing cached", async ({ page }) => {
-  await launchWithRoute(page, (route) => route.abort());
+  await launchWithRoute(page, (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { "Access-Control-Allow-Origin": "*" },
+    }),
+  );
   await captureScreens(page, "failed", Object.keys(PATHS), {
     testID: "load-failure",
   });

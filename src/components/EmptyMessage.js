@@ -33,8 +33,10 @@ export default function EmptyMessage({
       <Text color="secondaryText" style={styles.centered}>
         {text}
       </Text>
-      {action && <Button style={styles.action} {...action} />}
-      {children}
+      <View style={styles.actions}>
+        {action && <Button {...action} />}
+        {children}
+      </View>
     </View>
   );
 }
@@ -59,6 +61,11 @@ function buildStyles({ colors }) {
       backgroundColor: colors.primaryContainer,
     },
     centered: { textAlign: "center" },
-    action: { marginTop: spacing.gap },
+    actions: {
+      maxWidth: "100%",
+      alignItems: "center",
+      gap: spacing.small,
+      marginTop: spacing.gap,
+    },
   });
 }

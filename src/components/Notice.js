@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import useAnnouncement from "~/hooks/useAnnouncement";
 import useHasLargeText from "~/hooks/useHasLargeText";
 import { radii, spacing, useTheme } from "~/theme";
 
@@ -18,6 +19,7 @@ export default function Notice({
 }) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  useAnnouncement(props.role === "alert" ? text : null);
   const iconElement = <Icon name={icon} size={title ? 24 : 20} color={tone} />;
   const Container = props.onPress ? Touchable : View;
 

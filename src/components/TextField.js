@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
+import useAnnouncement from "~/hooks/useAnnouncement";
 import { radii, spacing, useTheme } from "~/theme";
 
 import Text from "./Text";
@@ -9,6 +10,7 @@ import Text from "./Text";
 export default function TextField({ label, errorText, helperText, ...props }) {
   const { colors } = useTheme();
   const message = errorText || helperText;
+  useAnnouncement(errorText);
 
   return (
     <View style={styles.field}>
@@ -28,7 +30,6 @@ export default function TextField({ label, errorText, helperText, ...props }) {
         <Text
           variant="caption"
           color={errorText ? "error" : "secondaryText"}
-          aria-live="polite"
           style={styles.message}
         >
           {message}

@@ -15,6 +15,7 @@ export default function LocationFailure({ failure, hint }) {
   return (
     <Notice
       testID="location-failure"
+      role="alert"
       tone={failure === "outsideChile" ? "info" : "warning"}
       icon="map-marker-off-outline"
       text={[t(`city.failures.${failure}`), hint].filter(Boolean).join(" ")}

@@ -4,7 +4,12 @@ import Skeleton from "~/components/Skeleton";
 import ScrollContent from "./ScrollContent";
 
 /** Renders `children(data)` for a `useSourceQuery` result, or its loading or failure state. */
-export default function SourceContent({ query, skeletonRowCounts, children }) {
+export default function SourceContent({
+  query,
+  skeletonRowCounts,
+  skeletonHeroHeight,
+  children,
+}) {
   // Check `data`, not `error`: cached data stays visible when a refetch fails.
   if (query.data) {
     return children(query.data);
@@ -13,7 +18,10 @@ export default function SourceContent({ query, skeletonRowCounts, children }) {
   return (
     <ScrollContent>
       {query.isLoading ? (
-        <Skeleton rowCounts={skeletonRowCounts} />
+        <Skeleton
+          rowCounts={skeletonRowCounts}
+          heroHeight={skeletonHeroHeight}
+        />
       ) : (
         <LoadFailure error={query.error} onRetry={query.refetch} />
       )}

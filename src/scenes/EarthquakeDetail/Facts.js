@@ -14,15 +14,13 @@ export default function Facts({ earthquake }) {
   const { formatNumber } = useNumberFormat();
   const hasLargeText = useHasLargeText();
   const { time, depthKm, magnitude, magnitudeType, lat, lng } = earthquake;
+  const formatAngle = (degrees, direction) =>
+    `${formatNumber(Math.abs(degrees), 2)}°\u00a0${t(`earthquakes.detail.directions.${direction}`)}`;
   const facts = {
     time: `${formatDay(getLocalDate(time), "short")}, ${formatTime(time)}`,
     depth: `${formatNumber(depthKm)} km`,
     magnitude: `${formatNumber(magnitude, 1)} ${magnitudeType}`,
-    epicenter: [
-      // Every listed event lies south of the equator and west of Greenwich.
-      t("earthquakes.detail.latitude", { degrees: formatNumber(-lat, 2) }),
-      t("earthquakes.detail.longitude", { degrees: formatNumber(-lng, 2) }),
-    ].join(" · "),
+    epicenter: `${formatAngle(lat, lat < 0 ? "south" : "north")} · ${formatAngle(lng, lng < 0 ? "west" : "east")}`,
   };
 
   return (

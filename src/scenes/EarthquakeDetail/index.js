@@ -36,7 +36,11 @@ export default function EarthquakeDetail() {
           />
         </ScrollContent>
       ) : (
-        <SourceContent query={query} skeletonRowCounts={[1, 4]}>
+        <SourceContent
+          query={query}
+          skeletonHeroHeight={220}
+          skeletonRowCounts={[3, 1]}
+        >
           {(earthquake) => <Report earthquake={earthquake} query={query} />}
         </SourceContent>
       )}

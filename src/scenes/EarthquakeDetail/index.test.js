@@ -81,3 +81,12 @@ test("explains an unknown id", async () => {
     await screen.findByText("No encontramos este sismo"),
   ).toBeOnTheScreen();
 });
+
+test("writes the epicentre with compass directions", async () => {
+  const earthquake = buildEarthquake({ lat: -30.25, lng: -71.89 });
+  stubApiResponse(PATH, buildSourceResponse(earthquake));
+
+  renderDetail();
+
+  expect(await screen.findByText("30,25° S · 71,89° O")).toBeOnTheScreen();
+});

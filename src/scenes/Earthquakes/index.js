@@ -38,7 +38,11 @@ export default function Earthquakes() {
         </>
       }
     >
-      <SourceContent query={state.query} skeletonRowCounts={[3, 4]}>
+      <SourceContent
+        query={state.query}
+        skeletonHeroHeight={220}
+        skeletonRowCounts={[6]}
+      >
         {() =>
           isMapExpanded ? (
             <ExpandedMap {...state} onCollapse={collapseMap} />

@@ -10,11 +10,15 @@ import { spacing } from "~/theme";
 
 const PREVIEW_STORY_COUNT = 3;
 
+export function selectPreviewStories(summary) {
+  return summary?.stories.slice(0, PREVIEW_STORY_COUNT) ?? [];
+}
+
 export default function DailySummaryTile({ response: { data, source } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useDateFormat();
-  const stories = data?.stories.slice(0, PREVIEW_STORY_COUNT) ?? [];
+  const stories = selectPreviewStories(data);
 
   return (
     <SourceCard

@@ -20,6 +20,7 @@ function Posters({ movies }) {
 
   return (
     <View
+      accessible
       aria-label={movies.map((movie) => movie.title).join(", ")}
       style={styles.posters}
     >

@@ -8,10 +8,16 @@ import Headline from "~/containers/Headline";
 import SourceCard from "~/containers/SourceCard";
 import { spacing } from "~/theme";
 
-export default function NewsTile({ response: { data, source } }) {
+const STORY_COUNT = 3;
+
+/** `shownStories` are already on Home, so they fill this tile only when no other story does. */
+export default function NewsTile({ response: { data, source }, shownStories }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const stories = data ?? [];
+  const isShown = (story) => shownStories.some(({ url }) => url === story.url);
+  const stories = [...(data ?? [])]
+    .sort((a, b) => isShown(a) - isShown(b))
+    .slice(0, STORY_COUNT);
 
   return (
     <SourceCard

@@ -1,4 +1,4 @@
-import DailySummaryTile from "./DailySummaryTile";
+import DailySummaryTile, { selectPreviewStories } from "./DailySummaryTile";
 import Disclaimer from "./Disclaimer";
 import EarthquakeTile from "./EarthquakeTile";
 import IndicatorsTile from "./IndicatorsTile";
@@ -25,7 +25,10 @@ export default function Tiles({ home }) {
       <IndicatorsTile response={home.indicators} />
       <DailySummaryTile response={home.dailySummary} />
       <PharmacyTile />
-      <NewsTile response={home.news} />
+      <NewsTile
+        response={home.news}
+        shownStories={selectPreviewStories(home.dailySummary.data)}
+      />
       <MoviesTile response={home.movies} />
       <Disclaimer />
     </>

@@ -90,7 +90,7 @@ export default function WeatherTile({ response: { data, source } }) {
             <WeatherIllustration
               name={condition.name}
               isNight={isNight}
-              size={68}
+              size={64}
             />
           </View>
           <View style={styles.row}>

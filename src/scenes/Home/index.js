@@ -30,7 +30,7 @@ export default function Home() {
       <ScrollContent ref={scrollRef} onRefresh={refetch}>
         <AskPanel />
         {home && <Tiles home={home} />}
-        {isPending && <Skeleton rowCounts={[2, 1, 1, 1, 2]} />}
+        {isPending && <Skeleton heroHeight={170} rowCounts={[1, 1, 1, 2]} />}
         {!home && !isPending && (
           <LoadFailure error={error} onRetry={refetch}>
             <Button

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     margin: -spacing.medium,
     marginBottom: spacing.tiny,
     paddingHorizontal: spacing.medium,
+    paddingTop: spacing.small,
     paddingBottom: spacing.large,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,

@@ -31,7 +31,11 @@ export default function Weather() {
       color={forecast?.gradient[0]}
       updatedAt={query.updatedAt}
     >
-      <SourceContent query={query} skeletonRowCounts={[2, 2, 5]}>
+      <SourceContent
+        query={query}
+        skeletonHeroHeight={200}
+        skeletonRowCounts={[2, 4]}
+      >
         {() => (
           <ScrollContent onRefresh={query.refetch}>
             <CurrentConditions forecast={forecast} />

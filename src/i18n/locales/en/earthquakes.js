@@ -35,8 +35,7 @@ export default {
     depth: "Depth",
     magnitude: "Magnitude",
     epicenter: "Epicentre",
-    latitude: "{{degrees}}°\u00a0S",
-    longitude: "{{degrees}}°\u00a0W",
+    directions: { north: "N", south: "S", east: "E", west: "W" },
     report: "{{agency}} report",
     credits: {
       csn: "Source: Centro Sismológico Nacional de la Universidad de Chile.",

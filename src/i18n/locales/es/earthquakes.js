@@ -35,8 +35,7 @@ export default {
     depth: "Profundidad",
     magnitude: "Magnitud",
     epicenter: "Epicentro",
-    latitude: "{{degrees}}°\u00a0S",
-    longitude: "{{degrees}}°\u00a0O",
+    directions: { north: "N", south: "S", east: "E", west: "O" },
     report: "Informe {{agency}}",
     credits: {
       csn: "Fuente: Centro Sismológico Nacional de la Universidad de Chile.",
