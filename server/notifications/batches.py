@@ -54,14 +54,20 @@ CREATE_DELIVERIES_SQL = """
     ON CONFLICT DO NOTHING
 """
 
+# The statistics have no rows of a new alert. Given its id directly, PostgreSQL expects one
+# delivery and reads all of them for each batch. The subquery makes it look up each key instead.
 MARK_SENT_SQL = """
     UPDATE notifications_delivery AS delivery
     SET is_sent = true
-    FROM notifications_device AS device
-    WHERE delivery.alert_id = %s
-        AND delivery.device_id = ANY(%s::bigint[])
+    FROM (
+        SELECT alert_id, unnest(device_ids) AS device_id
+        FROM notifications_pendingbatch
+        WHERE id = %s
+    ) AS recipient
+    JOIN notifications_device AS device ON device.id = recipient.device_id
+    WHERE delivery.alert_id = recipient.alert_id
+        AND delivery.device_id = recipient.device_id
         AND NOT delivery.is_sent
-        AND device.id = delivery.device_id
     RETURNING delivery.message_id, device.locale,
         device.public_id, device.platform, device.push_token
 """
@@ -95,7 +101,7 @@ def create_deliveries(*, batch_id: int) -> PendingBatch | None:
     batch = (
         PendingBatch.objects.select_for_update(of=["self"])
         .select_related("alert")
-        .defer("message_ids")
+        .defer("device_ids", "message_ids")
         .filter(id=batch_id, alert__expires_at__gt=now)
         .first()
     )
@@ -126,7 +132,7 @@ def mark_deliveries_sent(batch: PendingBatch) -> dict[tuple[int, str], list[Reci
     """Mark the unsent deliveries of `batch`. Return their recipients by message id and locale."""
     recipients: dict[tuple[int, str], list[Recipient]] = {}
     with connection.cursor() as cursor:
-        cursor.execute(MARK_SENT_SQL, [batch.alert_id, batch.device_ids])
+        cursor.execute(MARK_SENT_SQL, [batch.id])
         for message_id, locale, *address in cursor.fetchall():
             recipients.setdefault((message_id, locale), []).append(Recipient(*address))
     return recipients
