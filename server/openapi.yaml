@@ -80,8 +80,7 @@ paths:
   /auth/logout:
     post:
       operationId: authLogoutCreate
-      description: Also admits a user who has not yet chosen a name and accepted the
-        rules.
+      description: Admits guests. A token that is present must be valid.
       tags:
       - auth
       security:
@@ -196,12 +195,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '403':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
         '404':
           content:
             application/json:
@@ -226,12 +219,6 @@ paths:
         '204':
           description: No response body
         '401':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
-        '403':
           content:
             application/json:
               schema:
@@ -540,12 +527,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '403':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
         '404':
           content:
             application/json:
@@ -580,12 +561,6 @@ paths:
                 $ref: '#/components/schemas/Profile'
           description: ''
         '401':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
-        '403':
           content:
             application/json:
               schema:
@@ -709,8 +684,7 @@ paths:
   /me:
     get:
       operationId: meRetrieve
-      description: Also admits a user who has not yet chosen a name and accepted the
-        rules.
+      description: Admits guests. A token that is present must be valid.
       tags:
       - me
       security:
@@ -730,8 +704,7 @@ paths:
           description: ''
     patch:
       operationId: mePartialUpdate
-      description: Also admits a user who has not yet chosen a name and accepted the
-        rules.
+      description: Admits guests. A token that is present must be valid.
       tags:
       - me
       requestBody:
@@ -768,8 +741,7 @@ paths:
           description: ''
     delete:
       operationId: meDestroy
-      description: Also admits a user who has not yet chosen a name and accepted the
-        rules.
+      description: Admits guests. A token that is present must be valid.
       tags:
       - me
       security:
@@ -811,12 +783,6 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '401':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
-        '403':
           content:
             application/json:
               schema:
@@ -1223,12 +1189,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '403':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
         '409':
           content:
             application/json:
@@ -1351,12 +1311,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '403':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
         '404':
           content:
             application/json:
@@ -1391,12 +1345,6 @@ paths:
                 $ref: '#/components/schemas/ReactionSummary'
           description: ''
         '401':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
-        '403':
           content:
             application/json:
               schema:
@@ -1498,12 +1446,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '403':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
         '404':
           content:
             application/json:
@@ -1592,12 +1534,6 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '401':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
-        '403':
           content:
             application/json:
               schema:
@@ -2855,6 +2791,9 @@ components:
         id:
           type: string
           format: uuid
+        authorId:
+          type: string
+          format: uuid
         author:
           $ref: '#/components/schemas/PublicUser'
         text:
@@ -2863,6 +2802,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PostPhoto'
+        photoUrls:
+          type: array
+          items:
+            type: string
+            format: uri
         place:
           type: string
           nullable: true
@@ -2877,12 +2821,33 @@ components:
           format: double
           nullable: true
           readOnly: true
+        geohash:
+          type: string
+          nullable: true
+          readOnly: true
         createdAt:
           type: string
           format: date-time
         expiresAt:
           type: string
           format: date-time
+        status:
+          enum:
+          - live
+          - hidden
+          - expired
+          - deleted
+          type: string
+          description: |-
+            * `live` - Live
+            * `hidden` - Hidden
+            * `expired` - Expired
+            * `deleted` - Deleted
+          x-spec-enum-id: 3e6e9eb9bd830b39
+        isAssistant:
+          type: boolean
+          default: false
+          description: 'Always false: the assistant writes only replies.'
         replyCount:
           type: integer
         reactionCounts:
@@ -2928,17 +2893,21 @@ components:
       - assistantReply
       - assistantState
       - author
+      - authorId
       - createdAt
       - expiresAt
+      - geohash
       - id
       - lat
       - lng
       - mentionLimitResetsAt
       - myReaction
+      - photoUrls
       - photos
       - place
       - reactionCounts
       - replyCount
+      - status
       - text
     PostPage:
       type: object
@@ -3298,6 +3267,10 @@ components:
         postId:
           type: string
           format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
         author:
           allOf:
           - $ref: '#/components/schemas/PublicUser'
@@ -3311,6 +3284,7 @@ components:
           type: boolean
       required:
       - author
+      - authorId
       - createdAt
       - id
       - isAssistant
@@ -3335,8 +3309,53 @@ components:
         id:
           type: string
           format: uuid
+        postId:
+          type: string
+          format: uuid
+        replyId:
+          type: string
+          format: uuid
+          nullable: true
+        reporterId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - abuse
+          - false_information
+          - personal_data
+          - other
+          type: string
+          description: |-
+            * `spam` - Spam
+            * `abuse` - Abuse
+            * `false_information` - False Information
+            * `personal_data` - Personal Data
+            * `other` - Other
+          x-spec-enum-id: df389575501098c6
+        state:
+          enum:
+          - open
+          - hidden
+          - dismissed
+          type: string
+          description: |-
+            * `open` - Open
+            * `hidden` - Hidden
+            * `dismissed` - Dismissed
+          x-spec-enum-id: 8f852f636748700e
+        createdAt:
+          type: string
+          format: date-time
       required:
+      - createdAt
       - id
+      - postId
+      - reason
+      - replyId
+      - reporterId
+      - state
     Restriction:
       type: object
       properties:
