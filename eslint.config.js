@@ -4,6 +4,8 @@ const prettier = require("eslint-config-prettier/flat");
 const accessibility = require("eslint-plugin-react-native-a11y");
 const globals = require("globals");
 
+const importRules = require("./eslint.imports");
+
 module.exports = defineConfig([
   globalIgnores([
     "**/dist",
@@ -42,20 +44,10 @@ module.exports = defineConfig([
   {
     files: ["index.js", "src/**"],
     rules: {
-      "no-restricted-imports": [
-        "error",
-        {
-          patterns: [
-            {
-              group: ["**/dev/**"],
-              message: "Stand-ins arrive through <App adapters>.",
-            },
-          ],
-        },
-      ],
       "no-restricted-globals": ["error", "__DEV__", "window", "document"],
     },
   },
+  importRules,
   {
     files: ["**/*.test.js", "src/testing/**"],
     languageOptions: { globals: globals.jest },
