@@ -30,7 +30,8 @@ const { fileMetadata } = readJson(path.join(EXPORT_DIRECTORY, "metadata.json"));
 
 for (const platform of ["ios", "android"]) {
   const bundlePath = path.join(EXPORT_DIRECTORY, fileMetadata[platform].bundle);
-  const ownSources = readJson(`${bundlePath}.map`).sources.filter(
+  const { sources } = readJson(`${bundlePath}.map`);
+  const ownSources = sources.filter(
     (source) => !source.includes("node_modules"),
   );
 
@@ -49,6 +50,15 @@ for (const platform of ["ios", "android"]) {
       ),
       [],
     );
+  });
+
+  // Each copy has its own context, so half of the app would get Paper's default theme.
+  test(`the ${platform} bundle holds one copy of Paper's theme`, () => {
+    const copies = sources.filter((source) =>
+      /react-native-paper\/.*core\/theming\./.test(source),
+    );
+
+    assert.equal(copies.length, 1, `found ${copies}`);
   });
 
   test(
