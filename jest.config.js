@@ -10,8 +10,14 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
     testMatch: ["**/*.test.js"],
-    setupFiles: ["./src/testing/nativeMocks.js"],
-    setupFilesAfterEnv: ["./src/testing/lifecycle.js"],
+    setupFiles: [
+      "./src/testing/hermesLimits.js",
+      "./src/testing/nativeMocks.js",
+    ],
+    setupFilesAfterEnv: [
+      "./src/testing/screenTeardown.js",
+      "./src/testing/lifecycle.js",
+    ],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
     ),

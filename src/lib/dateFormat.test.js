@@ -18,6 +18,16 @@ test("the first hour of the day is 00", () => {
   );
 });
 
+test("the first hour of the day is 00 when the engine formats it as 24", () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, "format", "get")
+    .mockReturnValueOnce(() => "24:05");
+
+  expect(formatTime("2026-07-14T00:05:00-04:00", "America/Santiago")).toBe(
+    "00:05",
+  );
+});
+
 test("a time on the local date has no date", () => {
   expect(formatDateTime("2026-07-14T09:12:00-04:00", OPTIONS)).toBe("09:12");
 });

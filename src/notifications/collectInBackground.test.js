@@ -9,6 +9,10 @@ import { installFakeNotifications, stubInbox } from "~/testing/notifications";
 
 import collectInBackground from "./collectInBackground";
 
+jest.mock("expo-constants", () => ({
+  expoConfig: { hostUri: "metro.test:8081" },
+}));
+
 async function collectTitles(entries) {
   const notifications = installFakeNotifications();
   await stubInbox(entries);

@@ -23,19 +23,6 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "es" }],
 }));
 
-// Node has these APIs and Hermes does not, so a use must fail here too.
-for (const name of [
-  "DisplayNames",
-  "ListFormat",
-  "Locale",
-  "PluralRules",
-  "RelativeTimeFormat",
-  "Segmenter",
-]) {
-  delete Intl[name];
-}
-delete Intl.NumberFormat.prototype.formatToParts;
-
 // @react-navigation/stack triggers this deprecation warning on import, in every test file.
 const printWarning = console.warn;
 console.warn = (...values) => {

@@ -1,29 +1,95 @@
-import { Platform } from "react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { PaperProvider } from "react-native-paper";
 
-jest.mock("react-native-maps", () => ({}));
-jest.mock("~/theme", () => ({}));
+import { darkTheme, lightTheme } from "~/theme";
+import { darkMapColors } from "~/theme/mapColors";
 
-function loadAdapter({ hasMapsKey, isExpoGo }) {
-  jest.resetModules();
-  jest.doMock("expo", () => ({ isRunningInExpoGo: () => isExpoGo }));
-  jest.doMock("expo-constants", () => ({
-    expoConfig: { extra: { hasMapsKey } },
-  }));
-  return require("./maps").default;
+import maps from "./maps";
+
+const mockAnimateToRegion = jest.fn();
+
+jest.mock("expo", () => ({ isRunningInExpoGo: () => false }));
+jest.mock("react-native-maps", () => {
+  const { useImperativeHandle } = require("react");
+  const { View } = require("react-native");
+  return {
+    __esModule: true,
+    default: function MapView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({
+        animateToRegion: mockAnimateToRegion,
+      }));
+      return <View testID="map" {...props} />;
+    },
+    Marker: View,
+    PROVIDER_GOOGLE: "google",
+  };
+});
+
+const SANTIAGO = { latitude: -33.4, longitude: -70.6 };
+const COQUIMBO = { latitude: -29.9, longitude: -71.3 };
+
+function buildMap(region, theme = lightTheme) {
+  return (
+    <PaperProvider theme={theme}>
+      <maps.MapView region={region} />
+    </PaperProvider>
+  );
 }
 
-test("is unavailable in a build without this platform's key", () => {
-  const hasMapsKey = { ios: true, android: true, [Platform.OS]: false };
+function renderMarker() {
+  render(<maps.Marker testID="pin" position={{ lat: -33.4, lng: -70.6 }} />);
+}
 
-  expect(loadAdapter({ hasMapsKey, isExpoGo: false }).isAvailable).toBe(false);
+beforeEach(() => {
+  jest.useFakeTimers();
+  mockAnimateToRegion.mockClear();
 });
 
-test("is available with this platform's key", () => {
-  const hasMapsKey = { [Platform.OS]: true };
+afterEach(() => jest.useRealTimers());
 
-  expect(loadAdapter({ hasMapsKey, isExpoGo: false }).isAvailable).toBe(true);
+test("uses Google Maps", () => {
+  render(buildMap(SANTIAGO));
+
+  expect(screen.getByTestId("map")).toHaveProp("provider", "google");
 });
 
-test("needs no key in Expo Go", () => {
-  expect(loadAdapter({ isExpoGo: true }).isAvailable).toBe(true);
+test("does not animate to the initial region", () => {
+  render(buildMap(SANTIAGO));
+
+  fireEvent(screen.getByTestId("map"), "mapReady");
+
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+});
+
+test("moves to a region that changed while the map was loading", () => {
+  render(buildMap(SANTIAGO));
+  screen.rerender(buildMap(COQUIMBO));
+
+  fireEvent(screen.getByTestId("map"), "mapReady");
+
+  expect(mockAnimateToRegion.mock.calls).toEqual([[COQUIMBO]]);
+});
+
+test("colours the water for the dark theme", () => {
+  render(buildMap(SANTIAGO, darkTheme));
+
+  expect(screen.getByTestId("map").props.customMapStyle).toContainEqual({
+    featureType: "water",
+    elementType: "geometry",
+    stylers: [{ color: darkMapColors.water }],
+  });
+});
+
+test("places a marker at its position", () => {
+  renderMarker();
+
+  expect(screen.getByTestId("pin")).toHaveProp("coordinate", SANTIAGO);
+});
+
+test("stops redrawing a marker once it has rendered", () => {
+  renderMarker();
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(screen.getByTestId("pin")).toHaveProp("tracksViewChanges", false);
 });

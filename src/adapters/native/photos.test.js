@@ -1,4 +1,5 @@
 import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 
 import photos from "./photos";
@@ -10,6 +11,7 @@ jest.mock("expo-file-system", () => ({
   },
 }));
 jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
 }));
 jest.mock("expo-image-manipulator", () => ({
@@ -52,4 +54,21 @@ test("needs the library permission on iOS only", async () => {
 
 test("rejects a photo that the system has removed", async () => {
   await expect(photos.openFile("file:///gone.jpg")).rejects.toThrow(/removed/);
+});
+
+test("returns the picked photos in their order", async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "file:///b.jpg" }, { uri: "file:///a.jpg" }],
+  });
+
+  expect(await photos.pickLibraryImages(4)).toEqual([
+    "file:///b.jpg",
+    "file:///a.jpg",
+  ]);
+});
+
+test("returns no photo when the picker is cancelled", async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await photos.pickLibraryImages(4)).toEqual([]);
 });
