@@ -4,7 +4,6 @@ import EmptyMessage from "~/components/EmptyMessage";
 import LoadFailure from "~/components/LoadFailure";
 import PagedListFooter from "~/components/PagedListFooter";
 import RecyclingList from "~/components/RecyclingList";
-import Skeleton from "~/components/Skeleton";
 import useBottomInset from "~/hooks/useBottomInset";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import { spacing } from "~/theme";
@@ -16,7 +15,7 @@ export default function PagedList({
   query,
   empty,
   endText,
-  skeletonRowCounts,
+  skeleton,
   ...props
 }) {
   const paddingBottom = spacing.medium + useBottomInset();
@@ -29,7 +28,7 @@ export default function PagedList({
         {query.error ? (
           <LoadFailure error={query.error} onRetry={query.refetch} />
         ) : (
-          <Skeleton rowCounts={skeletonRowCounts} />
+          skeleton
         )}
       </ScrollContent>
     );

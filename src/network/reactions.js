@@ -20,6 +20,17 @@ function sendReaction(postId, kind) {
     : requestById("DELETE", "/posts/{id}/reaction", postId);
 }
 
+/** Resolves once the cache has notified the screens, so that no render shows the old reaction. */
+function cacheReactions(postId, { myReaction, reactionCounts }) {
+  return new Promise((resolve) =>
+    notifyManager.batch(() => {
+      updatePost(postId, () => ({ myReaction, reactionCounts }));
+      restartPostFetches();
+      notifyManager.schedule(resolve);
+    }),
+  );
+}
+
 /** Returns `{ myReaction, reactionCounts }` of `post`, including a choice that is in flight. */
 export function useReactions(post) {
   const pendingKind = usePendingKindsStore((kinds) => kinds[post.id]);
@@ -38,14 +49,7 @@ export async function setReaction(postId, kind) {
     let sentKind;
     do {
       sentKind = getPendingKind(postId);
-      const { myReaction, reactionCounts } = await sendReaction(
-        postId,
-        sentKind,
-      );
-      updatePost(postId, () => ({ myReaction, reactionCounts }));
-      restartPostFetches();
-      // The cache notifies asynchronously. Until then, only the pending kind shows the reaction.
-      await new Promise(notifyManager.schedule);
+      await cacheReactions(postId, await sendReaction(postId, sentKind));
     } while (getPendingKind(postId) !== sentKind);
   } catch (error) {
     showErrorToast(error);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Avatar from "~/components/Avatar";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
+import Skeleton from "~/components/Skeleton";
 import Text from "~/components/Text";
 import PagedList from "~/containers/PagedList";
 import usePagedQuery from "~/hooks/usePagedQuery";
@@ -58,7 +59,7 @@ export default function BlockedList() {
           {t("auth.blocked.text")}
         </Text>
       }
-      skeletonRowCounts={[1, 1, 1]}
+      skeleton={<Skeleton rowCounts={[1, 1, 1]} />}
       empty={{
         testID: "blocked-empty",
         icon: "account-heart-outline",

@@ -94,6 +94,20 @@ test("an emergency number opens the dialer", async () => {
   expect(getAdapters().system.openUrl).toHaveBeenCalledWith("tel:131");
 });
 
+test("emergency numbers come before the answer's text", async () => {
+  const links = [{ title: "131 Ambulancia", url: "tel:131" }];
+  stubAnswer(
+    buildAnswer({ answer: "Llama ahora.", topics: ["emergency"], links }),
+  );
+  renderAssistant();
+
+  await sendQuestion("auxilio");
+
+  expect(await screen.findByTestId("ask-answer")).toHaveTextContent(
+    /131 Ambulancia.*Llama ahora/,
+  );
+});
+
 test("a refused question shows the limit and stays in the box", async () => {
   stubAnswer({ code: "question_limit" }, { status: 429 });
   renderAssistant();

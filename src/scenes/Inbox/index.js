@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import IconButton from "~/components/IconButton";
 import SectionTitle from "~/components/SectionTitle";
+import Skeleton from "~/components/Skeleton";
 import PagedList from "~/containers/PagedList";
 import Screen from "~/containers/Screen";
 import useDateFormat from "~/hooks/useDateFormat";
@@ -47,7 +48,7 @@ export default function Inbox() {
           </>
         )}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
-        skeletonRowCounts={[2, 3]}
+        skeleton={<Skeleton rowCounts={[2, 3]} />}
         endText={t("notifications.inbox.retention")}
         empty={{
           testID: "inbox-empty",

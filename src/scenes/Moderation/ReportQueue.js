@@ -2,7 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import ConfirmDialog from "~/components/ConfirmDialog";
+import SkeletonGroup from "~/components/SkeletonGroup";
 import PagedList from "~/containers/PagedList";
+import PostSkeleton from "~/containers/PostCard/PostSkeleton";
 
 import ReportCard from "./ReportCard";
 import useReportQueue from "./useReportQueue";
@@ -44,7 +46,12 @@ export default function ReportQueue() {
             onAction={(action) => handleAction(item, action)}
           />
         )}
-        skeletonRowCounts={[3, 3]}
+        skeleton={
+          <SkeletonGroup>
+            <PostSkeleton hasPhoto />
+            <PostSkeleton />
+          </SkeletonGroup>
+        }
         empty={{
           testID: "moderation-empty",
           icon: "shield-check-outline",

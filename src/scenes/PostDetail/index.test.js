@@ -90,6 +90,7 @@ test("does not send a reply of 301 characters", async () => {
 
   expect(screen.getByTestId("reply-send")).toBeDisabled();
   expect(screen.getByText("301/300")).toBeOnTheScreen();
+  expect(screen.getByText("Te pasaste por 1 carácter.")).toBeOnTheScreen();
 });
 
 test("disables replying offline and says why", async () => {

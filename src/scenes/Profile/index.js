@@ -79,6 +79,13 @@ export default function Profile() {
               icon="message-text-clock-outline"
               title={t("community.profile.emptyTitle")}
               text={t("community.profile.emptyText")}
+              action={
+                isOwn && {
+                  label: t("community.feed.compose"),
+                  icon: "pencil",
+                  onPress: () => navigation.navigate("Compose"),
+                }
+              }
             />
           }
         />

@@ -11,7 +11,10 @@ import { stubApiResponse } from "~/testing/server";
 
 import Profile from ".";
 
-const OPTIONS = { params: { id: "author-tomas" }, routeNames: ["SignIn"] };
+const OPTIONS = {
+  params: { id: "author-tomas" },
+  routeNames: ["SignIn", "Compose"],
+};
 
 async function renderProfile() {
   stubApiResponse("/users/author-tomas", buildProfile());
@@ -52,6 +55,17 @@ test("offers neither Follow nor Block on the member's own profile", async () => 
 
   expect(screen.getByTestId("profile-edit")).toBeOnTheScreen();
   expect(screen.queryByTestId(/profile-(follow|block)$/)).toBeNull();
+});
+
+test("leads from the member's own empty profile to Compose", async () => {
+  signInAs(buildUser({ id: "author-tomas" }));
+  stubApiResponse("/users/author-tomas", buildProfile());
+  stubApiResponse("/posts", buildPage([]));
+  renderWithProviders(<Profile />, OPTIONS);
+
+  await userEvent.press(await screen.findByText("Publicar"));
+
+  expect(getCurrentRoute().name).toBe("Compose");
 });
 
 test("says that a deleted profile is unavailable", async () => {

@@ -44,7 +44,7 @@ export default function SignIn() {
   }
 
   async function handleVerified({ token, user }) {
-    if (user.displayName && user.hasAcceptedRules) {
+    if (user.hasAcceptedRules) {
       await finishSignIn({ token, user });
     } else {
       setNewUserToken(token);

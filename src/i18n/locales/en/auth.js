@@ -102,7 +102,7 @@ export default {
     code_hourly_limit:
       "We already sent 5 codes to this email in an hour. You can ask again at {{resetTime}}.",
     code_daily_limit:
-      "We already sent 15 codes to this email in a day. You can ask again at {{resetTime}}.",
+      "We already sent 15 codes to this email in a day. The limit resets: {{resetTime}}.",
     code_client_limit:
       "Too many codes were requested from your network. You can ask again at {{resetTime}}.",
     verify_client_limit:

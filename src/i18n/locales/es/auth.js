@@ -72,7 +72,7 @@ export default {
   },
   blocked: {
     title: "Personas bloqueadas",
-    text: "No ves lo que publican, y ellas tampoco ven lo que publicas tú.",
+    text: "No ven tus publicaciones, ni tú las suyas.",
     empty: {
       title: "No has bloqueado a nadie",
       text: "Si alguien te molesta, puedes bloquear a esa persona desde su perfil.",
