@@ -14,21 +14,36 @@ function getPendingKind(postId) {
   return usePendingKindsStore.getState()[postId];
 }
 
+function setPendingKind(postId, kind) {
+  usePendingKindsStore.setState({ [postId]: kind });
+}
+
 function sendReaction(postId, kind) {
   return kind
     ? requestById("PUT", "/posts/{id}/reaction", postId, { kind })
     : requestById("DELETE", "/posts/{id}/reaction", postId);
 }
 
-/** Resolves once the cache has notified the screens, so that no render shows the old reaction. */
-function cacheReactions(postId, { myReaction, reactionCounts }) {
-  return new Promise((resolve) =>
-    notifyManager.batch(() => {
-      updatePost(postId, () => ({ myReaction, reactionCounts }));
-      restartPostFetches();
-      notifyManager.schedule(resolve);
-    }),
-  );
+async function sendPendingReaction(postId) {
+  const kind = getPendingKind(postId);
+  try {
+    const { myReaction, reactionCounts } = await sendReaction(postId, kind);
+    updatePost(postId, () => ({ myReaction, reactionCounts }));
+    restartPostFetches();
+  } catch (error) {
+    setPendingKind(postId, undefined);
+    showErrorToast(error);
+    return;
+  }
+
+  // Queued behind the cache's notification, so that no render shows the previous reaction.
+  notifyManager.schedule(() => {
+    if (getPendingKind(postId) === kind) {
+      setPendingKind(postId, undefined);
+    } else {
+      sendPendingReaction(postId);
+    }
+  });
 }
 
 /** Returns `{ myReaction, reactionCounts }` of `post`, including a choice that is in flight. */
@@ -38,23 +53,11 @@ export function useReactions(post) {
 }
 
 /** Sets the reaction to `kind`, or null. Requests go one at a time, so the last tap wins. */
-export async function setReaction(postId, kind) {
+export function setReaction(postId, kind) {
   const isInFlight = getPendingKind(postId) !== undefined;
-  usePendingKindsStore.setState({ [postId]: kind });
-  if (isInFlight) {
-    return;
-  }
-
-  try {
-    let sentKind;
-    do {
-      sentKind = getPendingKind(postId);
-      await cacheReactions(postId, await sendReaction(postId, sentKind));
-    } while (getPendingKind(postId) !== sentKind);
-  } catch (error) {
-    showErrorToast(error);
-  } finally {
-    usePendingKindsStore.setState({ [postId]: undefined });
+  setPendingKind(postId, kind);
+  if (!isInFlight) {
+    sendPendingReaction(postId);
   }
 }
 
