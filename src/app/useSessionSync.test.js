@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { requestApi } from "~/network/client";
-import MemberActions from "~/scenes/Account/MemberActions";
+import Account from "~/scenes/Account";
 import { getCurrentUser, useSessionStore } from "~/stores/session";
 import {
   buildUser,
@@ -15,7 +15,7 @@ import useSessionSync from "./useSessionSync";
 
 function Subject() {
   useSessionSync();
-  return <MemberActions />;
+  return <Account />;
 }
 
 function renderSubject(options) {
