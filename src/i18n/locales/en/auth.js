@@ -100,13 +100,13 @@ export default {
     code_expired: "That code has expired or was already used. Get a new one.",
     code_attempts_exceeded: "Too many tries with this code. Get a new one.",
     code_hourly_limit:
-      "We already sent 5 codes to this email in an hour. You can ask again at {{resetTime}}.",
+      "We already sent 5 codes to this email in an hour. You can ask again at {{resetClockTime}}.",
     code_daily_limit:
       "We already sent 15 codes to this email in a day. The limit resets: {{resetTime}}.",
     code_client_limit:
-      "Too many codes were requested from your network. You can ask again at {{resetTime}}.",
+      "Too many codes were requested from your network. You can ask again at {{resetClockTime}}.",
     verify_client_limit:
-      "There were too many tries from your network. You can try again at {{resetTime}}.",
+      "There were too many tries from your network. You can try again at {{resetClockTime}}.",
     email_refused: "We can't send email to that address. Check it.",
     email_unavailable: "We couldn't send the email. Try again.",
     photo_invalid: "That file isn't a photo we can read. Choose another.",
@@ -115,6 +115,6 @@ export default {
     photo_unavailable: "The photo has to be uploaded again. Try again.",
     storage_unavailable: "We couldn't save the photo. Try again.",
     upload_limit:
-      "You reached the limit of 60 photos an hour. You can upload more at {{resetTime}}.",
+      "You reached the limit of 60 photos an hour. You can upload more at {{resetClockTime}}.",
   },
 };

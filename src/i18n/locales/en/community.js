@@ -177,15 +177,15 @@ export default {
   errors: {
     photo_unreadable: "We couldn't read that photo. Try another one.",
     post_limit:
-      "You've reached the limit of 10 posts an hour. You can post again at {{resetTime}}.",
+      "You've reached the limit of 10 posts an hour. You can post again at {{resetClockTime}}.",
     reply_limit:
-      "You've reached the limit of 60 replies an hour. You can reply again at {{resetTime}}.",
+      "You've reached the limit of 60 replies an hour. You can reply again at {{resetClockTime}}.",
     report_limit:
-      "You've reached the limit of 20 reports an hour. You can report again at {{resetTime}}.",
+      "You've reached the limit of 20 reports an hour. You can report again at {{resetClockTime}}.",
     reaction_limit:
-      "You've reached the limit of 300 reactions an hour. You can react again at {{resetTime}}.",
+      "You've reached the limit of 300 reactions an hour. You can react again at {{resetClockTime}}.",
     follow_limit:
-      "You've reached the limit of 100 follows an hour. You can follow more people at {{resetTime}}.",
+      "You've reached the limit of 100 follows an hour. You can follow more people at {{resetClockTime}}.",
     id_conflict:
       "This draft was already sent. Send it again if you want to repeat it.",
     not_author: "Only its author can delete this.",

@@ -100,13 +100,13 @@ export default {
     code_expired: "El código venció o ya se usó. Pide otro.",
     code_attempts_exceeded: "Demasiados intentos con este código. Pide otro.",
     code_hourly_limit:
-      "Ya enviamos 5 códigos a este correo en una hora. Podrás pedir otro a las {{resetTime}}.",
+      "Ya enviamos 5 códigos a este correo en una hora. Podrás pedir otro a las {{resetClockTime}}.",
     code_daily_limit:
       "Ya enviamos 15 códigos a este correo en un día. El límite se renueva: {{resetTime}}.",
     code_client_limit:
-      "Se pidieron demasiados códigos desde tu red. Podrás pedir otro a las {{resetTime}}.",
+      "Se pidieron demasiados códigos desde tu red. Podrás pedir otro a las {{resetClockTime}}.",
     verify_client_limit:
-      "Hubo demasiados intentos desde tu red. Podrás reintentar a las {{resetTime}}.",
+      "Hubo demasiados intentos desde tu red. Podrás reintentar a las {{resetClockTime}}.",
     email_refused: "No podemos enviar correos a esa dirección. Revísala.",
     email_unavailable: "No pudimos enviar el correo. Inténtalo de nuevo.",
     photo_invalid: "Ese archivo no es una foto que podamos leer. Elige otra.",
@@ -115,6 +115,6 @@ export default {
     photo_unavailable: "Hay que subir la foto otra vez. Inténtalo de nuevo.",
     storage_unavailable: "No pudimos guardar la foto. Inténtalo de nuevo.",
     upload_limit:
-      "Llegaste al límite de 60 fotos por hora. Podrás subir más a las {{resetTime}}.",
+      "Llegaste al límite de 60 fotos por hora. Podrás subir más a las {{resetClockTime}}.",
   },
 };

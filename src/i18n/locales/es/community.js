@@ -177,15 +177,15 @@ export default {
   errors: {
     photo_unreadable: "No pudimos leer esa foto. Prueba con otra.",
     post_limit:
-      "Llegaste al límite de 10 publicaciones por hora. Podrás publicar de nuevo a las {{resetTime}}.",
+      "Llegaste al límite de 10 publicaciones por hora. Podrás publicar de nuevo a las {{resetClockTime}}.",
     reply_limit:
-      "Llegaste al límite de 60 respuestas por hora. Podrás responder de nuevo a las {{resetTime}}.",
+      "Llegaste al límite de 60 respuestas por hora. Podrás responder de nuevo a las {{resetClockTime}}.",
     report_limit:
-      "Llegaste al límite de 20 reportes por hora. Podrás reportar de nuevo a las {{resetTime}}.",
+      "Llegaste al límite de 20 reportes por hora. Podrás reportar de nuevo a las {{resetClockTime}}.",
     reaction_limit:
-      "Llegaste al límite de 300 reacciones por hora. Podrás reaccionar de nuevo a las {{resetTime}}.",
+      "Llegaste al límite de 300 reacciones por hora. Podrás reaccionar de nuevo a las {{resetClockTime}}.",
     follow_limit:
-      "Llegaste al límite de 100 personas seguidas por hora. Podrás seguir a más a las {{resetTime}}.",
+      "Llegaste al límite de 100 personas seguidas por hora. Podrás seguir a más a las {{resetClockTime}}.",
     id_conflict:
       "Este borrador ya se envió antes. Envíalo otra vez si quieres repetirlo.",
     not_author: "Solo quien lo escribió puede eliminarlo.",
