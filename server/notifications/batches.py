@@ -7,6 +7,7 @@ from django.db import connection, transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from core.locks import acquire_advisory_lock
 from notifications.gateways.base import Recipient
 from notifications.models import PREFERENCE_FIELDS, Alert, Device, PendingBatch
 
@@ -109,10 +110,10 @@ def create_deliveries(*, batch_id: int) -> PendingBatch | None:
         return None
 
     alert = batch.alert
+    if alert.hourly_limit is not None or alert.dedupe_key:
+        # Concurrent alerts of one kind must see each other's deliveries.
+        acquire_advisory_lock(alert.kind)
     with connection.cursor() as cursor:
-        if alert.hourly_limit is not None or alert.dedupe_key:
-            # Concurrent alerts of one kind must count each other's deliveries.
-            cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [alert.kind])
         cursor.execute(
             CREATE_DELIVERIES_SQL.format(preference_field=PREFERENCE_FIELDS[alert.kind]),
             {
