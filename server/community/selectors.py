@@ -84,7 +84,7 @@ def list_replies(post_id: UUID, viewer: User | None) -> QuerySet[Reply]:
 def get_visible_user(user_id: UUID, viewer: User | None) -> User:
     """Return an active member. To a viewer whom that member has blocked, it does not exist."""
     blockers = Block.objects.filter(blocked=viewer).values("blocker")
-    users = User.objects.active().exclude(display_name="").exclude(id__in=blockers)
+    users = User.objects.active().exclude(id__in=blockers)
     return get_object_or_404(users.select_related("avatar"), id=user_id)
 
 
