@@ -28,9 +28,17 @@ function computeScale(element, fontScale) {
   return Math.min(fontScale, maxScale);
 }
 
+function isWiderThanBox(element) {
+  const range = new Range();
+  range.selectNodeContents(element);
+  return (
+    range.getBoundingClientRect().width > element.getBoundingClientRect().width
+  );
+}
+
 function shrinkToFit(element, initialScale) {
   let scale = initialScale;
-  while (element.scrollWidth > element.clientWidth && scale > 0.5) {
+  while (isWiderThanBox(element) && scale > 0.5) {
     scale -= 0.05;
     element.style.setProperty("--scale", scale);
   }
@@ -68,6 +76,8 @@ export default function emulateFontScale(fontScale) {
   document.head.appendChild(document.createElement("style")).textContent =
     SCALED_TEXT_RULE;
   new MutationObserver(() => scaleText(fontScale)).observe(document.body, {
+    // A selected control changes its font.
+    attributeFilter: ["aria-selected"],
     childList: true,
     subtree: true,
   });

@@ -41,12 +41,12 @@ async function findDefects(page) {
 /**
  * Saves `screenshots/<variant>/<name>.png`, and fails the test at its end if the screen has a
  * defect of `defects.js` that `allowedDefects`, a regular expression, does not match.
- * `isFullHeight` shows the whole of a scrolling screen, and `height` that many points of it.
+ * `isFullHeight` shows the whole of a scrolling screen.
  */
 async function captureScreen(
   page,
   name,
-  { height, isFullHeight = false, isLoading = false, allowedDefects } = {},
+  { isFullHeight = false, isLoading = false, allowedDefects } = {},
 ) {
   if (!isLoading) {
     // By role, which skips the screens below the current one.
@@ -55,12 +55,10 @@ async function captureScreen(
     ).toHaveCount(0);
   }
   const viewport = page.viewportSize();
-  await page.setViewportSize({
-    ...viewport,
-    height: isFullHeight
-      ? Math.min(await measureFullHeight(page), MAX_HEIGHT)
-      : (height ?? viewport.height),
-  });
+  if (isFullHeight) {
+    const height = Math.min(await measureFullHeight(page), MAX_HEIGHT);
+    await page.setViewportSize({ ...viewport, height });
+  }
   await page.mouse.move(0, 0);
   // Animations that JavaScript drives, such as a field's label, have no event to wait for.
   await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -26,9 +26,12 @@ function findClippedText() {
     if (Number(webkitLineClamp) < MIN_EXCERPT_LINE_COUNT) {
       return element.scrollHeight > element.clientHeight + TOLERANCE * 3;
     }
-    return (
-      textOverflow === "ellipsis" && element.scrollWidth > element.clientWidth
-    );
+    const range = new Range();
+    range.selectNodeContents(element);
+    const excessWidth =
+      range.getBoundingClientRect().width -
+      element.getBoundingClientRect().width;
+    return textOverflow === "ellipsis" && excessWidth > 0.1;
   }
 
   function overflowsContainer(element) {

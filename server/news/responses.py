@@ -5,7 +5,8 @@ from sources.responses import SourceResponse, build_source_response
 from sources.serializers import build_response_schema
 from sources.tiles import HomeTile
 
-TILE_STORY_COUNT = 3
+# The app shows three, after it skips those in the daily summary card.
+TILE_STORY_COUNT = 6
 
 NEWS_SCHEMA = build_response_schema("NewsResponse", StorySerializer(many=True, allow_null=True))
 

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import useHasLargeText from "~/hooks/useHasLargeText";
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "~/theme";
 
 import Icon from "./Icon";
@@ -20,7 +21,7 @@ const MODES = {
   disabled: { content: "secondaryText", fill: "outline", border: "outline" },
 };
 
-/** A pill button. Unlike Paper's, its label wraps at large text sizes. */
+/** A pill button. Unlike Paper's, its label wraps, and large text takes the icon's place. */
 export default function Button({
   label,
   icon,
@@ -28,10 +29,12 @@ export default function Button({
   isCompact = false,
   isLoading = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { content, fill, border } = MODES[disabled ? "disabled" : mode];
 
   return (
@@ -50,10 +53,13 @@ export default function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator size="small" color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={content} />}
+      {icon && !isLoading && !hasLargeText && (
+        <Icon name={icon} size={18} color={content} />
+      )}
       <Text
         variant={isCompact ? "label" : "rowTitle"}
         color={content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -25,7 +25,7 @@ export default function EmptyMessage({
       <Text
         role="heading"
         variant="title"
-        maxFontSizeMultiplier={1.6}
+
         style={styles.centered}
       >
         {title}

@@ -22,7 +22,7 @@ export default function WeatherCredit({ color, style }) {
       <Text
         variant="caption"
         color={color}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         style={styles.text}
       >
         {CREDIT}

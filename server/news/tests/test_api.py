@@ -92,7 +92,7 @@ def test_headline_older_than_a_week_is_deleted(refresh_feed):
     assert NewsItem.objects.get().title == "Nueva"
 
 
-def test_home_tile_has_three_stories(api_client, refresh_feed):
-    refresh_feed(*(build_item(f"Nota {n}", f"https://www.cooperativa.cl/{n}") for n in range(5)))
+def test_home_tile_has_six_stories(api_client, refresh_feed):
+    refresh_feed(*(build_item(f"Nota {n}", f"https://www.cooperativa.cl/{n}") for n in range(8)))
 
-    assert len(api_client.get("/home", {"commune": "13120"}).json()["news"]["data"]) == 3
+    assert len(api_client.get("/home", {"commune": "13120"}).json()["news"]["data"]) == 6

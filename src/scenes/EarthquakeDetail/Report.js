@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { getAdapters } from "~/adapters";
 import { openUrl, shareText } from "~/adapters/systemActions";
 import Button from "~/components/Button";
+import ButtonRow from "~/components/ButtonRow";
 import Card from "~/components/Card";
 import Pill from "~/components/Pill";
 import Text from "~/components/Text";
@@ -77,14 +78,13 @@ export default function Report({ earthquake, query }) {
           </View>
         </View>
         <Facts earthquake={earthquake} />
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             testID="earthquake-share"
             isCompact
             icon="share-variant"
             label={t("common.share")}
             onPress={() => shareText(shareMessage)}
-            style={styles.action}
           />
           <Button
             testID="earthquake-report"
@@ -94,9 +94,8 @@ export default function Report({ earthquake, query }) {
             icon="open-in-new"
             label={t("earthquakes.detail.report", { agency: agencyName })}
             onPress={() => openUrl(url)}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
       </Card>
       <SourceWarning source={query.source} />
       <EarthquakeGuidance />
@@ -118,7 +117,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.medium },
   stackedSummary: { alignItems: "flex-start", gap: spacing.small },
   heading: { flexShrink: 1, alignItems: "flex-start", gap: spacing.tiny },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.small },
-  action: { flexGrow: 1 },
   credit: { textAlign: "center" },
 });

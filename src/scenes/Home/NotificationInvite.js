@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Button from "~/components/Button";
+import ButtonRow from "~/components/ButtonRow";
 import Card from "~/components/Card";
 import ListRow from "~/components/ListRow";
 import useNotificationPermission from "~/hooks/useNotificationPermission";
@@ -10,7 +11,6 @@ import {
   dismissNotificationInvite,
   useNotificationSettingsStore,
 } from "~/stores/notificationSettings";
-import { spacing } from "~/theme";
 
 async function acceptInvite() {
   await requestNotificationPermission();
@@ -37,29 +37,25 @@ export default function NotificationInvite() {
         subtitle={t("notifications.invite.text")}
         style={styles.row}
       />
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           testID="notification-invite-dismiss"
           isCompact
           mode="outlined"
           label={t("notifications.invite.dismiss")}
           onPress={dismissNotificationInvite}
-          style={styles.action}
         />
         <Button
           testID="notification-invite-accept"
           isCompact
           label={t("notifications.invite.accept")}
           onPress={acceptInvite}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingVertical: 0 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.small },
-  action: { flexGrow: 1 },
 });

@@ -80,11 +80,7 @@ export default function WeatherTile({ response: { data, source } }) {
         )}
         <View>
           <View style={styles.row}>
-            <Text
-              variant="display"
-              color="onHeader"
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text variant="display" color="onHeader">
               {formatTemperature(current?.tempC)}
             </Text>
             <WeatherIllustration

@@ -64,7 +64,7 @@ export default function StepLayout({
             role="heading"
             variant="headline"
             color="onHeader"
-            maxFontSizeMultiplier={1.4}
+
             style={styles.title}
           >
             {title}

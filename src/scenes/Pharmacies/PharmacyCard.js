@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform } from "react-native";
 
 import { openUrl } from "~/adapters/systemActions";
 import Button from "~/components/Button";
+import ButtonRow from "~/components/ButtonRow";
 import Card from "~/components/Card";
 import Touchable from "~/components/Touchable";
 import PharmacySummary from "~/containers/PharmacySummary";
 import { buildDirectionsUrl } from "~/lib/directions";
-import { spacing } from "~/theme";
 
 export default function PharmacyCard({ pharmacy, style }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export default function PharmacyCard({ pharmacy, style }) {
       >
         <PharmacySummary pharmacy={pharmacy} />
       </Touchable>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           testID="pharmacy-directions"
           isCompact
@@ -32,9 +32,8 @@ export default function PharmacyCard({ pharmacy, style }) {
           label={t("pharmacies.directions")}
           aria-label={t("pharmacies.directionsLabel", { name })}
           onPress={openDirections}
-          style={styles.action}
         />
-        {phone && (
+        {Boolean(phone) && (
           <Button
             testID="pharmacy-call"
             isCompact
@@ -43,15 +42,9 @@ export default function PharmacyCard({ pharmacy, style }) {
             label={t("pharmacies.call")}
             aria-label={t("pharmacies.callLabel", { name })}
             onPress={() => openUrl(`tel:${phone}`)}
-            style={styles.action}
           />
         )}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.small },
-  action: { minWidth: "42%", flexGrow: 1 },
-});

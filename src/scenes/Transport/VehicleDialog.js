@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import Button from "~/components/Button";
+import ButtonRow from "~/components/ButtonRow";
 import RadioRow from "~/components/RadioRow";
 import Text from "~/components/Text";
 import { removeVehicle, saveVehicle, VEHICLE_GROUPS } from "~/stores/vehicle";
@@ -60,12 +61,11 @@ export default function VehicleDialog({ vehicle, onClose }) {
             />
           )}
         </ScrollView>
-        <View style={styles.actions}>
+        <ButtonRow style={styles.actions}>
           <Button
             isCompact
             mode="text"
             label={t("common.cancel")}
-            style={styles.action}
             onPress={onClose}
           />
           <Button
@@ -73,10 +73,9 @@ export default function VehicleDialog({ vehicle, onClose }) {
             isCompact
             label={t("common.save")}
             disabled={digit === null || group === null}
-            style={styles.action}
             onPress={handleSave}
           />
-        </View>
+        </ButtonRow>
       </Dialog>
     </Portal>
   );
@@ -85,11 +84,5 @@ export default function VehicleDialog({ vehicle, onClose }) {
 const styles = StyleSheet.create({
   dialog: { maxHeight: "92%", marginHorizontal: spacing.medium },
   content: { gap: spacing.small, paddingHorizontal: spacing.medium },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.small,
-    padding: spacing.medium,
-  },
-  action: { flexGrow: 1 },
+  actions: { padding: spacing.medium },
 });

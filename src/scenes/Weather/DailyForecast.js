@@ -6,6 +6,7 @@ import Card from "~/components/Card";
 import CardHeader from "~/components/CardHeader";
 import Text from "~/components/Text";
 import useDateFormat from "~/hooks/useDateFormat";
+import useHasLargeText from "~/hooks/useHasLargeText";
 import { formatTemperature } from "~/lib/weather";
 import { radii, spacing, useTheme } from "~/theme";
 
@@ -56,6 +57,7 @@ function DayRow({ day, getRatio }) {
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const buildLabel = useConditionLabel();
   const name = formatDay(day.date, "weekday");
   const low = formatTemperature(day.minC);
@@ -68,7 +70,12 @@ function DayRow({ day, getRatio }) {
       aria-label={buildLabel(day, name, t("weather.range", { low, high }))}
       style={styles.row}
     >
-      <Text variant="label" style={{ minWidth: NAME_WIDTH * fontScale }}>
+      <Text
+        variant="label"
+        style={
+          hasLargeText ? styles.wideName : { minWidth: NAME_WIDTH * fontScale }
+        }
+      >
         {name}
       </Text>
       <ConditionIcon weatherCode={day.weatherCode} />
@@ -113,6 +120,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.tiny,
   },
+  wideName: { flexGrow: 1 },
   range: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
   track: { flex: 1, height: BAR_HEIGHT, borderRadius: radii.pill },
 });

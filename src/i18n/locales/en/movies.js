@@ -23,8 +23,8 @@ export default {
   },
   noCinema: {
     title: "No Cinemark in {{name}}",
-    text: "We only have Cinemark's listings.",
-    nearest: "The nearest is in {{name}}, {{distance}} km away.",
+    text: "We only have this chain's listings.",
+    nearest: "The nearest Cinemark is in {{name}}, {{distance}} km away.",
     action: "See listings for {{name}}",
   },
   noShowtimes: {

@@ -1,7 +1,7 @@
 export default {
   title: "On-duty pharmacies",
   tileTitle: "On-duty pharmacy",
-  nearest: "nearest",
+  nearest: "Nearest",
   views: { list: "List", map: "Map" },
   hours: {
     permanent: "Open 24 hours",

@@ -48,10 +48,10 @@ export default {
         "We don't have this year's official calendar yet. Check the digits at mtt.gob.cl.",
     },
     alerts: {
-      restricted: "{{day}} your vehicle is restricted",
+      restricted: "{{day}}, your vehicle is restricted",
       restrictedInsideRing:
-        "{{day}} your vehicle is restricted inside the ring road",
-      possiblyRestricted: "{{day}} your vehicle may be restricted",
+        "{{day}}, your vehicle is restricted inside the ring road",
+      possiblyRestricted: "{{day}}, your vehicle may be restricted",
     },
     verdicts: {
       restricted: "Applies to you",

@@ -23,8 +23,8 @@ export default {
   },
   noCinema: {
     title: "No hay Cinemark en {{name}}",
-    text: "Solo tenemos la cartelera de Cinemark.",
-    nearest: "El más cercano está en {{name}}, a {{distance}} km.",
+    text: "Solo tenemos la cartelera de esa cadena.",
+    nearest: "El Cinemark más cercano está en {{name}}, a {{distance}} km.",
     action: "Ver cartelera de {{name}}",
   },
   noShowtimes: {

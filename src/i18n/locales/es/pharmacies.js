@@ -1,7 +1,7 @@
 export default {
   title: "Farmacias de turno",
   tileTitle: "Farmacia de turno",
-  nearest: "la más cercana",
+  nearest: "La más cercana",
   views: { list: "Lista", map: "Mapa" },
   hours: {
     permanent: "Abierta 24 horas",
