@@ -17,6 +17,8 @@ http_application = RequestLimiter(
         "/media": Lane(max_concurrency=2, max_body_bytes=11_000_000),
         "/auth/code": Lane(max_concurrency=4, max_body_bytes=64_000),
         "/assistant/ask": Lane(max_concurrency=2, max_body_bytes=64_000),
+        # A database outage fills the default lane. A failed probe would restart a healthy process.
+        "/health/live": Lane(max_concurrency=1, max_body_bytes=64_000),
     },
 )
 

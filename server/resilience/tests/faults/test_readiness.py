@@ -1,8 +1,13 @@
+from concurrent.futures import FIRST_COMPLETED, ThreadPoolExecutor, wait
+
 import pytest
 
 from resilience.tests.faults.waiting import wait_until
 
 pytestmark = pytest.mark.faults
+
+# Several times the number of requests that the API handles at once.
+QUEUED_REQUEST_COUNT = 64
 
 
 def get_readiness(deployment):
@@ -37,3 +42,16 @@ def test_readiness_names_a_stopped_beat_until_it_returns(deployment):
 def test_liveness_needs_neither_the_database_nor_redis(deployment):
     with deployment.stop_postgres(), deployment.stop_redis():
         assert deployment.call_api("GET", "/health/live").status_code == 200
+
+
+def test_liveness_overtakes_the_requests_that_wait_for_the_database(deployment):
+    with ThreadPoolExecutor(QUEUED_REQUEST_COUNT) as executor, deployment.stop_postgres():
+        feed_requests = [
+            executor.submit(deployment.call_api, "GET", "/posts?commune=13120")
+            for _ in range(QUEUED_REQUEST_COUNT)
+        ]
+        wait(feed_requests, return_when=FIRST_COMPLETED)
+
+        deployment.call_api("GET", "/health/live").raise_for_status()
+
+        assert sum(request.done() for request in feed_requests) < QUEUED_REQUEST_COUNT / 2
