@@ -1,6 +1,8 @@
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from functools import cache, partial
 
 from django.db.models import Q
 
@@ -47,7 +49,8 @@ def get_fuel_estimates(commune: Commune) -> list[FuelEstimate]:
             area_code__in=[*area_codes.values(), NATIONAL_AREA_CODE]
         )
     }
-    distances_km = _measure_nearby_stations(commune)
+    # A city has enough offers in the first radius, so its wider ones are never loaded.
+    measure_stations = cache(partial(_measure_nearby_stations, commune))
 
     estimates = []
     for fuel_type in FuelType.values:
@@ -65,37 +68,41 @@ def get_fuel_estimates(commune: Commune) -> list[FuelEstimate]:
                 price=medians[area_codes[scope], fuel_type].price if scope else None,
                 national_price=national_median.price,
                 updated_at=national_median.updated_at,
-                cheapest_offers=_find_cheapest_offers(distances_km, commune, fuel_type),
+                cheapest_offers=_find_cheapest_offers(measure_stations, fuel_type),
             )
         )
     return estimates
 
 
-def _measure_nearby_stations(commune: Commune) -> dict[FuelStation, float]:
-    """Return the distance in km from the commune's town point, infinite without coordinates."""
+def _measure_nearby_stations(commune: Commune, radius_km: float) -> dict[FuelStation, float]:
+    """Return the stations in `commune` or within `radius_km` of its town point.
+
+    Each has its distance in km, which is infinite without coordinates.
+    """
     lat = commune.position.lat
-    lat_margin = SEARCH_RADII_KM[-1] / KM_PER_LATITUDE_DEGREE
+    lat_margin = radius_km / KM_PER_LATITUDE_DEGREE
     stations = FuelStation.objects.filter(
         Q(commune_code=commune.code) | Q(lat__range=(lat - lat_margin, lat + lat_margin))
     ).order_by("id")
-    return {
+    distances_km = {
         station: float("inf")
         if station.lat is None or station.lng is None
         else compute_distance_km(commune.position, Position(station.lat, station.lng))
         for station in stations
     }
+    return {
+        station: distance_km
+        for station, distance_km in distances_km.items()
+        if station.commune_code == commune.code or distance_km <= radius_km
+    }
 
 
 def _find_cheapest_offers(
-    distances_km: dict[FuelStation, float], commune: Commune, fuel_type: str
+    measure_stations: Callable[[float], dict[FuelStation, float]], fuel_type: str
 ) -> list[StationOffer]:
     for radius_km in SEARCH_RADII_KM:
-        stations = [
-            station
-            for station, distance_km in distances_km.items()
-            if fuel_type in station.offers
-            and (station.commune_code == commune.code or distance_km <= radius_km)
-        ]
+        distances_km = measure_stations(radius_km)
+        stations = [station for station in distances_km if fuel_type in station.offers]
         if len(stations) >= CHEAPEST_OFFER_COUNT:
             break
     stations.sort(key=lambda station: (station.offers[fuel_type]["price"], distances_km[station]))
