@@ -113,9 +113,10 @@ class Post(models.Model):
     class Meta:
         indexes = (
             # Serves dense areas. `lat` and `lng` reject distant rows without a heap read.
+            # Ascending and scanned backwards, so new posts append instead of splitting pages.
             models.Index(
                 name="post_live_time_position",
-                fields=["-created_at", "-id", "lat", "lng"],
+                fields=["created_at", "id", "lat", "lng"],
                 include=["author"],
                 condition=Q(status="live"),
             ),

@@ -282,7 +282,7 @@ class Migration(migrations.Migration):
             model_name="post",
             index=models.Index(
                 condition=models.Q(("status", "live")),
-                fields=["-created_at", "-id", "lat", "lng"],
+                fields=["created_at", "id", "lat", "lng"],
                 include=("author",),
                 name="post_live_time_position",
             ),
