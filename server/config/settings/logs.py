@@ -23,5 +23,7 @@ LOGGING: dict[str, Any] = {
         "uvicorn.access": {"handlers": ["discard"], "propagate": False},
         # At INFO it logs every run of every periodic task.
         "celery": {"level": "WARNING"},
+        # Reports a dead pool process. Without a handler here, Celery adds a plain-text one.
+        "multiprocessing": {"handlers": ["console"], "propagate": False},
     },
 }
