@@ -120,7 +120,7 @@ export default function DraftEditor({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
   grow: { flex: 1 },
-  input: { minHeight: 125, fontSize: 17, lineHeight: 25 },
+  input: { minHeight: 150, fontSize: 17, lineHeight: 25 },
   footer: { minHeight: MIN_TOUCH_SIZE, justifyContent: "space-between" },
   stackedFooter: { gap: spacing.small },
   mention: { flexShrink: 1 },

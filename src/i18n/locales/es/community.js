@@ -53,7 +53,7 @@ export default {
     count_other: "{{count}} respuestas",
     empty: "Nadie ha respondido todavía.",
     label: "Tu respuesta",
-    placeholder: "Escribe una respuesta…",
+    placeholder: "Responde…",
     send: "Enviar respuesta",
     offline: "Necesitas conexión para responder",
     signIn: "Inicia sesión para responder",
