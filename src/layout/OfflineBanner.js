@@ -20,7 +20,12 @@ export default function OfflineBanner({ updatedAt }) {
   return (
     <View testID="offline-banner" role="alert" style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Text variant="captionStrong" color="warning" style={styles.text}>
+      <Text
+        variant="captionStrong"
+        color="warning"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {t("common.offline")}
         {updatedAt
           ? ` · ${t("common.updatedAt", { time: formatDateTime(updatedAt) })}`
