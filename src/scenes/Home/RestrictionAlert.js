@@ -33,8 +33,8 @@ export default function RestrictionAlert() {
 
   const verdict = getVerdict(day, vehicle);
   const details = [
-    t("transport.vehicle.saved", { digit: vehicle.digit }),
     day.active && `${formatTime(day.startsAt)}–${formatTime(day.endsAt)}`,
+    t("transport.vehicle.saved", { digit: vehicle.digit }),
   ];
 
   return (
