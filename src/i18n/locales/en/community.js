@@ -77,7 +77,7 @@ export default {
     mention: "Ask @altiro",
     mentionHint: "Altiro will reply to your post with public data.",
     location: "Add my location",
-    locationOff: "Only the commune and a rough distance are shown",
+    locationOff: "Shares your area, to about 1 km",
     locationOn: "{{place}} · rounded to 1\u00a0km",
     locating: "Finding your location…",
     locationFailures: {

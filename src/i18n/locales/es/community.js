@@ -78,7 +78,7 @@ export default {
     mention: "Pregúntale a @altiro",
     mentionHint: "Altiro responderá en tu publicación con datos públicos.",
     location: "Agregar mi ubicación",
-    locationOff: "Solo se ven la comuna y la distancia",
+    locationOff: "Se comparte tu zona, con 1 km de margen",
     locationOn: "{{place}} · con margen de 1\u00a0km",
     locating: "Buscando tu ubicación…",
     locationFailures: {
