@@ -20,11 +20,11 @@ class AlertKind(models.TextChoices):
 
 
 PREFERENCE_FIELDS: dict[str, str] = {
-    AlertKind.EARTHQUAKE: "wants_earthquakes",
-    AlertKind.DAILY_WEATHER: "wants_daily_weather",
-    AlertKind.EXTREME_WEATHER: "wants_extreme_weather",
-    AlertKind.TRAFFIC: "wants_traffic",
-    AlertKind.FOLLOWED: "wants_followed",
+    AlertKind.EARTHQUAKE: "is_earthquake_enabled",
+    AlertKind.DAILY_WEATHER: "is_daily_weather_enabled",
+    AlertKind.EXTREME_WEATHER: "is_extreme_weather_enabled",
+    AlertKind.TRAFFIC: "is_traffic_enabled",
+    AlertKind.FOLLOWED: "is_followed_enabled",
 }
 
 
@@ -45,11 +45,11 @@ class Device(models.Model):
     locale = models.CharField(max_length=2, choices=settings.LANGUAGES)
     platform = models.CharField(max_length=7, choices=Platform, blank=True)
     push_token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, blank=True)
-    wants_earthquakes = models.BooleanField()
-    wants_daily_weather = models.BooleanField()
-    wants_extreme_weather = models.BooleanField()
-    wants_traffic = models.BooleanField()
-    wants_followed = models.BooleanField()
+    is_earthquake_enabled = models.BooleanField()
+    is_daily_weather_enabled = models.BooleanField()
+    is_extreme_weather_enabled = models.BooleanField()
+    is_traffic_enabled = models.BooleanField()
+    is_followed_enabled = models.BooleanField()
     min_magnitude = models.FloatField()
     # Null covers all of Chile.
     max_distance_km = models.PositiveSmallIntegerField(null=True)

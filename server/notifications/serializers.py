@@ -12,11 +12,11 @@ MAX_DISTANCE_KM = 10_000
 
 
 class PreferencesSerializer(serializers.Serializer):
-    quake = serializers.BooleanField(source="wants_earthquakes")
-    daily_weather = serializers.BooleanField(source="wants_daily_weather")
-    extreme_weather = serializers.BooleanField(source="wants_extreme_weather")
-    traffic = serializers.BooleanField(source="wants_traffic")
-    followed = serializers.BooleanField(source="wants_followed")
+    quake = serializers.BooleanField(source="is_earthquake_enabled")
+    daily_weather = serializers.BooleanField(source="is_daily_weather_enabled")
+    extreme_weather = serializers.BooleanField(source="is_extreme_weather_enabled")
+    traffic = serializers.BooleanField(source="is_traffic_enabled")
+    followed = serializers.BooleanField(source="is_followed_enabled")
     min_magnitude = serializers.FloatField(min_value=0, max_value=10, default=5.0)
     max_distance_km = serializers.IntegerField(
         min_value=1, max_value=MAX_DISTANCE_KM, allow_null=True, default=None

@@ -50,7 +50,7 @@ def test_follower_gets_a_push_in_the_device_language(member, publish_post, local
 
 
 def test_others_get_no_push(member, author, publish_post):
-    DeviceFactory(user=member, wants_followed=False)
+    DeviceFactory(user=member, is_followed_enabled=False)
     DeviceFactory(user=author)
     DeviceFactory(user=None)
 

@@ -46,7 +46,7 @@ def test_event_at_or_above_the_minimum_is_pushed(report, magnitude, expected_cou
 
 
 def test_device_with_earthquakes_switched_off_gets_nothing(report):
-    DeviceFactory(wants_earthquakes=False)
+    DeviceFactory(is_earthquake_enabled=False)
 
     report(magnitude=7.0)
 

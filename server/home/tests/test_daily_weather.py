@@ -119,7 +119,7 @@ def test_push_carries_the_lead_story(run_task_at):
 
 
 def test_device_that_switched_it_off_gets_nothing(run_task_at):
-    create_subscriber(wants_daily_weather=False)
+    create_subscriber(is_daily_weather_enabled=False)
 
     run_task_at("2026-07-14T07:30:00-04:00")
 

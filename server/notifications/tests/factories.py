@@ -18,11 +18,11 @@ class DeviceFactory(factory.django.DjangoModelFactory):
     public_id = factory.LazyFunction(uuid4)
     commune_code = "13120"
     locale = "es"
-    wants_earthquakes = True
-    wants_daily_weather = True
-    wants_extreme_weather = True
-    wants_traffic = True
-    wants_followed = True
+    is_earthquake_enabled = True
+    is_daily_weather_enabled = True
+    is_extreme_weather_enabled = True
+    is_traffic_enabled = True
+    is_followed_enabled = True
     min_magnitude = 5.0
     last_seen_at = factory.LazyFunction(timezone.now)
 

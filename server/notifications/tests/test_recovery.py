@@ -85,7 +85,7 @@ def test_finished_alert_leaves_no_pending_batch(send_alert):
 def test_preference_switched_off_before_sending_is_respected():
     DeviceFactory()
     record_test_alert()
-    Device.objects.update(wants_earthquakes=False)
+    Device.objects.update(is_earthquake_enabled=False)
 
     retry_pending_batches()
 

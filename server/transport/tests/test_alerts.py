@@ -179,7 +179,7 @@ def test_limit_resets_after_an_hour(device, time_machine):
     assert len(read_bodies(device)) == 4
 
 
-@pytest.mark.parametrize("overrides", [{"commune_code": "05101"}, {"wants_traffic": False}])
+@pytest.mark.parametrize("overrides", [{"commune_code": "05101"}, {"is_traffic_enabled": False}])
 def test_device_outside_santiago_or_opted_out_gets_nothing(overrides):
     other_device = DeviceFactory(**overrides)
     store_subway()

@@ -145,7 +145,7 @@ def test_alert_of_another_commune_is_not_pushed(receive_forecast):
 
 
 def test_device_that_switched_it_off_gets_nothing(receive_forecast):
-    muted_device = DeviceFactory(commune_code="13120", wants_extreme_weather=False)
+    muted_device = DeviceFactory(commune_code="13120", is_extreme_weather_enabled=False)
 
     receive_forecast(WIND_TODAY)
 

@@ -22,8 +22,8 @@ def create_devices(deployment, device_count):
         """
         INSERT INTO notifications_device (
             public_id, push_token, platform, commune_code, locale, min_magnitude, last_seen_at,
-            wants_earthquakes, wants_daily_weather, wants_extreme_weather, wants_traffic,
-            wants_followed
+            is_earthquake_enabled, is_daily_weather_enabled, is_extreme_weather_enabled, is_traffic_enabled,
+            is_followed_enabled
         )
         SELECT gen_random_uuid(), gen_random_uuid(), 'ios', '13120', 'es', 7, now(),
             true, false, false, false, false
