@@ -109,14 +109,16 @@ def record_alert(
 @transaction.atomic
 def withdraw_alerts(*, event_keys: Collection[str], user_id: UUID | None = None) -> None:
     """Cancel the unsent pushes and inbox entries of `event_keys`, for all or for one member."""
-    batches = PendingBatch.objects.filter(alert__event_key__in=event_keys)
-    deliveries = Delivery.objects.filter(alert__event_key__in=event_keys)
+    # Given a join, PostgreSQL expects an earthquake's audience and scans every delivery.
+    alert_ids = list(Alert.objects.filter(event_key__in=event_keys).values_list("id", flat=True))
+    batches = PendingBatch.objects.filter(alert__in=alert_ids)
+    deliveries = Delivery.objects.filter(alert__in=alert_ids)
     # Batches go first: their row locks wait for a worker that is creating deliveries.
     if user_id is None:
         batches.delete()
         deliveries.delete()
         # The Alert row stays to keep its key used, but its text can quote a deleted post.
-        AlertMessage.objects.filter(alert__event_key__in=event_keys).delete()
+        AlertMessage.objects.filter(alert__in=alert_ids).delete()
     else:
         device_ids = set(Device.objects.filter(user_id=user_id).values_list("id", flat=True))
         remove_devices_from_batches(batches=batches, device_ids=device_ids)
