@@ -17,13 +17,13 @@ def publish_earthquake(deployment):
 
 
 def create_devices(deployment, device_count):
-    """Register iPhones that want earthquake alerts. The API would take a request for each."""
+    """Register iPhones with earthquake alerts on. The API would take a request for each."""
     return deployment.run_sql(
         """
         INSERT INTO notifications_device (
             public_id, push_token, platform, commune_code, locale, min_magnitude, last_seen_at,
-            is_earthquake_enabled, is_daily_weather_enabled, is_extreme_weather_enabled, is_traffic_enabled,
-            is_followed_enabled
+            is_earthquake_enabled, is_daily_weather_enabled, is_extreme_weather_enabled,
+            is_traffic_enabled, is_followed_enabled
         )
         SELECT gen_random_uuid(), gen_random_uuid(), 'ios', '13120', 'es', 7, now(),
             true, false, false, false, false
