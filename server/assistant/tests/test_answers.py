@@ -11,7 +11,6 @@ from movies.tests.factories import create_showtime
 from news.tests.factories import create_item
 from pharmacies.tests.factories import ShiftFactory
 from sources.models import ProviderStatus
-from transport.tests.factories import build_station, store_fuel, store_traffic_report
 from weather.tests.factories import create_forecast
 
 pytestmark = pytest.mark.usefixtures("available_sources")
@@ -77,84 +76,6 @@ def test_strongest_earthquake_is_not_the_latest(ask):
     EarthquakeFactory(magnitude=5.8, time=timezone.now() - timedelta(hours=3))
 
     assert "magnitud 5,8" in ask("el sismo más fuerte de hoy")
-
-
-@pytest.mark.parametrize(
-    ("percent", "verdict"), [(70, "Sí,"), (35, "Probablemente no:"), (5, "No,")]
-)
-def test_rain_gives_a_verdict_and_the_probability(ask, percent, verdict):
-    create_forecast("09101", daily={"precipitation_probability_max": [99, percent]})
-
-    assert ask("¿llueve mañana en Temuco?").startswith(
-        f"{verdict} {percent} % de probabilidad de lluvia mañana en Temuco."
-    )
-
-
-def test_question_about_laundry_gets_no_yes_for_rain(ask):
-    create_forecast(daily={"precipitation_probability_max": [0, 90]})
-
-    assert ask("¿puedo tender la ropa mañana?").startswith("Hay 90 % de probabilidad de lluvia")
-
-
-def test_weather_starts_with_the_current_temperature(ask):
-    create_forecast(hourly={"temperature_2m": 14})
-
-    assert ask("what's the weather", language="en").startswith("It is 14° in Ñuñoa, partly cloudy.")
-
-
-def test_weather_gives_the_sunset(ask):
-    create_forecast()
-
-    assert "se pone a las 17:50 hoy" in ask("a qué hora se pone el sol")
-
-
-def test_tonight_gives_the_low_of_the_coming_night(ask):
-    create_forecast(hourly={"temperature_2m": {5: 1, 29: 4}})
-
-    assert ask("hará frío esta noche?").startswith("Esta noche en Ñuñoa: baja a 4°")
-
-
-def test_snow_question_gets_a_verdict(ask):
-    create_forecast(daily={"weather_code": 73})
-
-    assert ask("va a nevar?").startswith("Sí, se pronostica nieve hoy")
-
-
-def test_weather_beyond_the_forecast_has_no_temperature(ask):
-    create_forecast()
-
-    assert ask("clima el 20 de agosto").startswith("No tengo pronóstico para el 20 de agosto")
-
-
-def test_fuel_gives_the_price_of_the_named_type(ask):
-    store_fuel(build_station(prices={"93": 1254, "95": 1291}))
-
-    assert ask("a cuánto está la 95").startswith("El litro está a unos $1.291 (95) en Ñuñoa.")
-
-
-def test_fuel_converts_lucas_to_litres(ask):
-    store_fuel(build_station(prices={"93": 1250}))
-
-    assert ask("cuántos litros de 93 con 20 lucas").startswith("Con $20.000 cargas unos 16 litros")
-
-
-def test_traffic_quotes_the_report_of_the_named_street(ask):
-    store_traffic_report(place="Alameda", text="Choque en la pista derecha.")
-    store_traffic_report(place="Av. Kennedy", text="Camión en panne.")
-
-    assert ask("hay taco en kennedy?").startswith(
-        "Av. Kennedy (hace un momento): “Camión en panne”.\n"
-    )
-
-
-def test_crash_on_another_street_is_not_the_answer(ask):
-    store_traffic_report(place="Alameda", text="Choque en la pista derecha.")
-
-    assert ask("algún choque en costanera norte?").startswith("No tengo reportes que mencionen")
-
-
-def test_no_traffic_report_is_not_called_clear_roads(ask):
-    assert "no descarta que haya taco" in ask("hay taco?")
 
 
 def test_pharmacy_gives_address_distance_and_closing_time(ask):

@@ -4,7 +4,7 @@ import pytest
 
 from transport.models import Episode, SubwayLine
 from transport.restrictions.selectors import get_restriction_day
-from transport.tests.factories import store_subway
+from transport.tests.factories import build_station, store_fuel, store_subway, store_traffic_report
 
 pytestmark = pytest.mark.usefixtures("available_sources")
 
@@ -91,3 +91,34 @@ def test_unpublished_calendar_yields_no_digit(ask, time_machine):
     time_machine.shift(timedelta(weeks=52 * 5))
 
     assert ask("restricción de hoy").startswith("Todavía no tengo el calendario de restricción")
+
+
+def test_fuel_gives_the_price_of_the_named_type(ask):
+    store_fuel(build_station(prices={"93": 1254, "95": 1291}))
+
+    assert ask("a cuánto está la 95").startswith("El litro está a unos $1.291 (95) en Ñuñoa.")
+
+
+def test_fuel_converts_lucas_to_litres(ask):
+    store_fuel(build_station(prices={"93": 1250}))
+
+    assert ask("cuántos litros de 93 con 20 lucas").startswith("Con $20.000 cargas unos 16 litros")
+
+
+def test_traffic_quotes_the_report_of_the_named_street(ask):
+    store_traffic_report(place="Alameda", text="Choque en la pista derecha.")
+    store_traffic_report(place="Av. Kennedy", text="Camión en panne.")
+
+    assert ask("hay taco en kennedy?").startswith(
+        "Av. Kennedy (hace un momento): “Camión en panne”.\n"
+    )
+
+
+def test_crash_on_another_street_is_not_the_answer(ask):
+    store_traffic_report(place="Alameda", text="Choque en la pista derecha.")
+
+    assert ask("algún choque en costanera norte?").startswith("No tengo reportes que mencionen")
+
+
+def test_no_traffic_report_is_not_called_clear_roads(ask):
+    assert "no descarta que haya taco" in ask("hay taco?")
